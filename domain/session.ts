@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { WEEKDAYS } from './period';
+import { PERMISSIONS } from './permissions';
+
+export const TIN_LENGTH = 4;
+
+export const tinSchema = z.string().regex(/^[0-9]{4}$/, 'must be exactly 4 digits');
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'must be an email address');
+export const passwordSchema = z.string().min(1, 'must not be empty').max(1024);
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'must be three capital letters, such as USD');
+
+export const credentialsSchema = z.object({ tin: tinSchema, email: emailSchema, password: passwordSchema });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const sessionSchema = z.object({
+  storeTin: tinSchema,
+  storeName: z.string(),
+  userId: z.string(),
+  email: z.string(),
+  role: z.string(),
+  permissions: z.array(z.enum(PERMISSIONS)),
+  idToken: z.string(),
+  expiresAt: z.iso.datetime(),
+  currency: currencySchema,
+  utcOffsetMinutes: z.int().min(-1440).max(1440),
+  weekStartsOn: z.literal(WEEKDAYS),
+});
+export type Session = z.infer<typeof sessionSchema>;

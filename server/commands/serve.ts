@@ -1,0 +1,36 @@
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
+import { codeOf, Fault, messageOf } from '../Fault';
+import { createApi } from '../http/api';
+import { serveBrowserBuild } from '../http/browserBuild';
+import { listenAddress } from './settings';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/** Seen from the built server, in dist/server. */
+const BROWSER_BUILD = fileURLToPath(new URL('../web', import.meta.url));
+
+function stop(app: FastifyInstance): void {
+  // A kept-alive connection would hold the server open after its last reply.
+  setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  void app.close();
+}
+
+/** Serves until a signal, then lets the requests under way finish. */
+export async function serve(databasePath: string): Promise<void> {
+  const { host, port } = listenAddress();
+  const app = createApi(databasePath);
+  serveBrowserBuild(app, BROWSER_BUILD);
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await app.close();
+    const cause = codeOf(error) === 'EADDRINUSE' ? 'the port is in use. Set PORT to another.' : messageOf(error);
+    throw new Fault(`Cannot listen on ${host}:${port}: ${cause}`);
+  }
+  for (const signal of ['SIGTERM', 'SIGINT', 'SIGHUP']) process.on(signal, () => stop(app));
+  const bound = app.server.address() as AddressInfo;
+  console.log(`Store Companion is at http://${host.includes(':') ? `[${host}]` : host}:${bound.port}`);
+}

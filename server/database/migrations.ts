@@ -1,0 +1,107 @@
+import { type Compilable, type CreateTableBuilder, sql } from 'kysely';
+import { queries } from './statement';
+
+/** The steps from one format to the next. A released migration is never edited: add another. */
+export type Migration = Compilable[];
+
+interface TablePlan {
+  key: string[];
+  text: string[];
+  whole: string[];
+  nullable?: string[];
+}
+
+function table(name: string, { key, text, whole, nullable = [] }: TablePlan): Compilable {
+  let builder: CreateTableBuilder<string, string> = queries.schema.createTable(name);
+  for (const column of [...text, ...whole]) {
+    builder = builder.addColumn(column, text.includes(column) ? 'text' : 'integer', (definition) =>
+      nullable.includes(column) ? definition : definition.notNull(),
+    );
+  }
+  // STRICT makes an overflowing sum an error; otherwise SQLite would keep it as a float.
+  return builder.addPrimaryKeyConstraint(`${name}_key`, key).modifyEnd(sql`strict, without rowid`);
+}
+
+function index(on: string, columns: string[]): ReturnType<typeof queries.schema.createIndex> {
+  return queries.schema
+    .createIndex(`${on}_by_${columns.join('_')}`)
+    .on(on)
+    .columns(columns);
+}
+
+/** An index in page order for every mix of the filters, so a rare mix reads no more rows than it returns. */
+function pageIndexes(on: string, filters: string[]): Compilable[] {
+  const mixes = filters.reduce<string[][]>((found, next) => [...found, ...found.map((mix) => [...mix, next])], [[]]);
+  return mixes.map((mix) => index(on, ['tin', ...mix, 'at', 'id']));
+}
+
+export const RECORD_MIGRATIONS: Migration[] = [
+  [
+    table('stores', {
+      key: ['tin'],
+      text: ['tin', 'name', 'currency', 'time_zone', 'access_level'],
+      whole: ['week_starts_on', 'mobile_access'],
+    }),
+    table('users', {
+      key: ['tin', 'id'],
+      text: ['tin', 'id', 'email', 'password_hash', 'credential', 'role', 'permissions'],
+      whole: ['active'],
+    }),
+    index('users', ['tin', 'email']).unique(),
+    table('invoices', {
+      key: ['tin', 'id'],
+      text: ['tin', 'id', 'number', 'customer_name', 'issuer_name', 'status', 'search'],
+      whole: ['at', 'subtotal', 'tax_total', 'total', 'returned', 'paid', 'has_returns'],
+      nullable: ['customer_name'],
+    }),
+    index('invoices', ['tin', 'at', 'id', 'search']),
+    index('invoices', ['tin', 'status', 'has_returns', 'at', 'id', 'search']),
+    table('invoice_items', {
+      key: ['tin', 'invoice_id', 'position'],
+      text: ['tin', 'invoice_id', 'name'],
+      whole: ['position', 'qty', 'unit_price', 'discount', 'tax_rate', 'tax_amount', 'line_total', 'unit_cost'],
+      nullable: ['unit_cost'],
+    }),
+    table('invoice_returns', {
+      key: ['tin', 'invoice_id', 'position'],
+      text: ['tin', 'invoice_id', 'item_name'],
+      whole: ['position', 'qty', 'amount', 'at'],
+    }),
+    table('payments', {
+      key: ['tin', 'id'],
+      text: ['tin', 'id', 'invoice_id', 'invoice_number', 'method', 'method_key', 'issuer_id', 'issuer_name'],
+      whole: ['at', 'amount'],
+    }),
+    index('payments', ['tin', 'invoice_id', 'at', 'id']),
+    ...pageIndexes('payments', ['method_key', 'issuer_id']),
+    table('expenses', {
+      key: ['tin', 'id'],
+      text: ['tin', 'id', 'type', 'type_key', 'method', 'method_key', 'issuer_id', 'issuer_name', 'reference', 'note'],
+      whole: ['at', 'amount', 'tax'],
+      nullable: ['reference', 'note'],
+    }),
+    ...pageIndexes('expenses', ['method_key', 'type_key', 'issuer_id']),
+    table('day_totals', {
+      key: ['tin', 'day'],
+      text: ['tin'],
+      whole: ['day', 'invoice_count', 'invoiced', 'paid', 'spent'],
+    }),
+    table('lookups', {
+      key: ['tin', 'kind', 'list', 'id'],
+      text: ['tin', 'kind', 'list', 'id', 'label'],
+      whole: ['at'],
+    }),
+  ],
+];
+
+export const TOKEN_MIGRATIONS: Migration[] = [
+  [
+    table('tokens', {
+      key: ['hash'],
+      text: ['hash', 'sign_in', 'tin', 'user_id', 'credential'],
+      whole: ['reads_until', 'refreshes_until'],
+    }),
+    index('tokens', ['sign_in']),
+    index('tokens', ['refreshes_until']),
+  ],
+];

@@ -1,0 +1,60 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import Sqlite, { type Database } from 'better-sqlite3';
+import { codeOf, Fault, messageOf } from '../Fault';
+import { type Migration, RECORD_MIGRATIONS, TOKEN_MIGRATIONS } from './migrations';
+
+/** An import queues behind another for this long. Readers never wait. */
+const LOCK_WAIT_MS = 30 * 60_000;
+
+function migrate(db: Database, migrations: Migration[]): void {
+  const format = (): number => Number(db.pragma('user_version', { simple: true }));
+  if (format() > migrations.length) {
+    throw new Error(
+      `it was written by a newer release (format ${format()}; this one reads up to ${migrations.length}). Upgrade store-companion.`,
+    );
+  }
+  // Checked before taking the write lock, so that a server can start during an import.
+  if (format() === migrations.length) return;
+  db.transaction(() => {
+    for (const step of migrations.slice(format()).flat()) db.exec(step.compile().sql);
+    db.pragma(`user_version = ${migrations.length}`);
+  }).immediate();
+}
+
+function switchToWal(db: Database): void {
+  // When two processes create the file together, SQLite refuses one at once where it would usually wait.
+  for (;;) {
+    try {
+      db.pragma('journal_mode = WAL');
+      return;
+    } catch (error) {
+      if (codeOf(error) !== 'SQLITE_BUSY') throw error;
+    }
+  }
+}
+
+function open(path: string, migrations: Migration[]): Database {
+  let db: Database | undefined;
+  try {
+    mkdirSync(dirname(path), { recursive: true });
+    db = new Sqlite(path, { timeout: LOCK_WAIT_MS }).defaultSafeIntegers();
+    switchToWal(db);
+    db.pragma('synchronous = FULL');
+    db.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
+    migrate(db, migrations);
+    return db;
+  } catch (error) {
+    db?.close();
+    throw new Fault(`Cannot open the database ${path}: ${messageOf(error)}`);
+  }
+}
+
+export function openRecords(path: string): Database {
+  return open(path, RECORD_MIGRATIONS);
+}
+
+/** Tokens have a file of their own, so that a sign-in never waits for an import's write lock. */
+export function openTokens(recordsPath: string): Database {
+  return open(`${recordsPath}.tokens`, TOKEN_MIGRATIONS);
+}

@@ -1,0 +1,113 @@
+import type { Database } from 'better-sqlite3';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import { errorReplySchema } from '../../domain/errors';
+import { type Permission, PERMISSIONS_HEADER } from '../../domain/permissions';
+import {
+  expenseQuerySchema,
+  invoiceQuerySchema,
+  lookupQuerySchema,
+  paymentQuerySchema,
+  recordPathSchema,
+  summaryQuerySchema,
+} from '../../domain/queries';
+import {
+  expensePageSchema,
+  expenseSchema,
+  invoicePageSchema,
+  invoiceSchema,
+  lookupsSchema,
+  paymentPageSchema,
+  summarySchema,
+} from '../../domain/records';
+import type { Account } from '../auth/accounts';
+import type { Gate } from '../auth/Gate';
+import { listExpenses, readExpense } from '../records/expenses';
+import { readInvoice } from '../records/invoiceDetail';
+import { listInvoices } from '../records/invoiceList';
+import { listLookups } from '../records/lookups';
+import { listPayments } from '../records/payments';
+import { readSummary } from '../records/summary';
+import { Refusal } from '../Refusal';
+import { BEARER_SECURITY, bearerOf } from './bearer';
+
+interface DataRoute<Input, Output> {
+  summary: string;
+  /** Null where any account may ask, and `read` itself withholds. */
+  needs: Permission | null;
+  /** The path's parameters where it has any, and otherwise the query string. */
+  input: z.ZodType<Input>;
+  output: z.ZodType<Output>;
+  read: (db: Database, account: Account, input: Input) => Output;
+}
+
+export function addDataRoutes(app: FastifyInstance, db: Database, gate: Gate): void {
+  function get<Input, Output>(path: string, { summary, needs, input, output, read }: DataRoute<Input, Output>): void {
+    const inPath = path.includes(':');
+    // One snapshot for the account and its records, so a reply never straddles an import.
+    const answer = db.transaction((request: FastifyRequest, reply: FastifyReply): Output => {
+      const account = gate.reader(bearerOf(request));
+      reply.header(PERMISSIONS_HEADER, account.permissions.join(',') || 'none');
+      if (needs && !account.permissions.includes(needs)) throw new Refusal('no_permission', `This needs ${needs}.`);
+      if (request.validationError) throw request.validationError;
+      return read(db, account, (inPath ? request.params : request.query) as Input);
+    });
+    const schema = {
+      summary,
+      security: BEARER_SECURITY,
+      [inPath ? 'params' : 'querystring']: input,
+      response: { 200: output, default: errorReplySchema },
+    };
+    app.get(path, { schema, attachValidation: true }, (request, reply) => answer(request, reply));
+  }
+
+  get('/summary', {
+    summary: "A period's totals; a figure that the account may not see is null",
+    needs: null,
+    input: summaryQuerySchema,
+    output: summarySchema,
+    read: readSummary,
+  });
+  get('/invoices', {
+    summary: 'Invoices, newest first',
+    needs: 'view_invoices',
+    input: invoiceQuerySchema,
+    output: invoicePageSchema,
+    read: listInvoices,
+  });
+  get('/invoices/:id', {
+    summary: 'An invoice; unitCost needs view_costs, and payments need view_payments',
+    needs: 'view_invoices',
+    input: recordPathSchema,
+    output: invoiceSchema,
+    read: readInvoice,
+  });
+  get('/payments', {
+    summary: 'Payments and refunds, newest first',
+    needs: 'view_payments',
+    input: paymentQuerySchema,
+    output: paymentPageSchema,
+    read: listPayments,
+  });
+  get('/expenses', {
+    summary: 'Expenses, newest first',
+    needs: 'view_expenses',
+    input: expenseQuerySchema,
+    output: expensePageSchema,
+    read: listExpenses,
+  });
+  get('/expenses/:id', {
+    summary: 'An expense',
+    needs: 'view_expenses',
+    input: recordPathSchema,
+    output: expenseSchema,
+    read: readExpense,
+  });
+  get('/lookups', {
+    summary: 'Filter options, from the lists that the account may view',
+    needs: null,
+    input: lookupQuerySchema,
+    output: lookupsSchema,
+    read: listLookups,
+  });
+}

@@ -1,0 +1,146 @@
+import type { Insertable } from 'kysely';
+import { balanceOf } from '../../domain/balance';
+import { AMOUNT_LIMIT, type Exact, magnitude, sumExact } from '../../domain/money';
+import { foldForSearch } from '../../domain/text';
+import { queries, statement } from '../database/statement';
+import type { Tables } from '../database/tables';
+import { codeOf, Fault } from '../Fault';
+import { cashColumns, COUNTED_COLUMNS } from './cashColumns';
+import { quoted } from './checkStoreFile';
+import { instantOf } from './fields';
+import type { ImportContext } from './ImportContext';
+import type { FileInvoice } from './storeFile';
+
+interface RecordKey {
+  tin: string;
+  id: string;
+}
+
+interface LineKey {
+  tin: string;
+  invoice_id: string;
+}
+
+const deleteInvoice = statement((key: RecordKey) =>
+  queries
+    .deleteFrom('invoices')
+    .where((eb) => eb.and(key))
+    .returning(['at', 'total as amount']),
+);
+const deleteItems = statement((key: LineKey) => queries.deleteFrom('invoice_items').where((eb) => eb.and(key)));
+const deleteReturns = statement((key: LineKey) => queries.deleteFrom('invoice_returns').where((eb) => eb.and(key)));
+const deletePayments = statement((key: LineKey) =>
+  queries
+    .deleteFrom('payments')
+    .where((eb) => eb.and(key))
+    .returning(COUNTED_COLUMNS),
+);
+
+const insertInvoice = statement((row: Insertable<Tables['invoices']>) => queries.insertInto('invoices').values(row));
+const insertItem = statement((row: Insertable<Tables['invoice_items']>) => queries.insertInto('invoice_items').values(row));
+const insertReturn = statement((row: Insertable<Tables['invoice_returns']>) =>
+  queries.insertInto('invoice_returns').values(row),
+);
+const insertPayment = statement((row: Insertable<Tables['payments']>) => queries.insertInto('payments').values(row));
+
+const selectPaymentOwner = statement((key: RecordKey) =>
+  queries
+    .selectFrom('payments')
+    .select('invoice_id')
+    .where((eb) => eb.and(key)),
+);
+
+/** Removes an invoice with its items, returns and payments, and tells whether there was one. */
+export function removeInvoice({ db, tin, totals, options }: ImportContext, id: string): boolean {
+  const [removed] = deleteInvoice(db, { tin, id });
+  if (!removed) return false;
+  totals.count('invoices', removed, -1n);
+  const lines = { tin, invoice_id: id };
+  deleteItems(db, lines);
+  deleteReturns(db, lines);
+  for (const payment of deletePayments(db, lines)) {
+    totals.count('payments', payment, -1n);
+    options.touch('payments', payment);
+  }
+  return true;
+}
+
+function sumOf(invoice: FileInvoice, list: 'returns' | 'payments', index: number): Exact {
+  const sum = sumExact(invoice[list].map(({ amount }) => amount));
+  if (magnitude(sum) >= AMOUNT_LIMIT) throw new Fault(`invoices[${index}].${list}: their sum is not under ten trillion`);
+  return sum;
+}
+
+function writeHeader({ db, tin, clock, totals }: ImportContext, invoice: FileInvoice, index: number): void {
+  const at = instantOf(invoice.date, clock);
+  const returned = sumOf(invoice, 'returns', index);
+  const paid = sumOf(invoice, 'payments', index);
+  insertInvoice(db, {
+    tin,
+    id: invoice.id,
+    at,
+    number: invoice.number,
+    customer_name: invoice.customerName,
+    issuer_name: invoice.issuerName,
+    subtotal: invoice.subtotal,
+    tax_total: invoice.taxTotal,
+    total: invoice.total,
+    returned,
+    paid,
+    status: balanceOf(invoice.total, returned, paid).status,
+    has_returns: Number(invoice.returns.length > 0),
+    // No folded term holds a line break, so a match cannot span the two.
+    search: `${foldForSearch(invoice.number)}\n${foldForSearch(invoice.customerName ?? '')}`,
+  });
+  totals.count('invoices', { at, amount: invoice.total }, 1n);
+}
+
+function writeLines({ db, tin, clock }: ImportContext, { id, items, returns }: FileInvoice): void {
+  items.forEach((item, position) =>
+    insertItem(db, {
+      tin,
+      invoice_id: id,
+      position,
+      name: item.name,
+      qty: item.qty,
+      unit_price: item.unitPrice,
+      discount: item.discount,
+      tax_rate: item.taxRate,
+      tax_amount: item.taxAmount,
+      line_total: item.lineTotal,
+      unit_cost: item.unitCost,
+    }),
+  );
+  returns.forEach(({ itemName, qty, amount, date }, position) =>
+    insertReturn(db, { tin, invoice_id: id, position, item_name: itemName, qty, amount, at: instantOf(date, clock) }),
+  );
+}
+
+function writePayments(context: ImportContext, invoice: FileInvoice, index: number): void {
+  const { db, tin, totals, options } = context;
+  invoice.payments.forEach((payment, position) => {
+    const row = Object.assign(cashColumns(context, payment), { invoice_id: invoice.id, invoice_number: invoice.number });
+    try {
+      insertPayment(db, row);
+    } catch (error) {
+      if (codeOf(error) !== 'SQLITE_CONSTRAINT_PRIMARYKEY') throw error;
+      const owner = selectPaymentOwner(db, { tin, id: payment.id })[0]?.invoice_id;
+      throw new Fault(
+        `invoices[${index}].payments[${position}].id: ${quoted(payment.id)} belongs to invoice ${quoted(owner)}; to move it, put both invoices in the file`,
+      );
+    }
+    totals.count('payments', row, 1n);
+    options.touch('payments', row);
+  });
+}
+
+export function writeInvoices(context: ImportContext, invoices: FileInvoice[], onWritten: (count: number) => void): void {
+  // All the old versions go first, so that a payment can move between two of them.
+  for (const { id } of invoices) removeInvoice(context, id);
+  invoices.forEach((invoice, index) => {
+    writeHeader(context, invoice, index);
+    writeLines(context, invoice);
+    writePayments(context, invoice, index);
+    onWritten(index + 1);
+  });
+}
