@@ -39,7 +39,10 @@ export const invoiceQuerySchema = listQuerySchema.safeExtend({
   q: z.string().max(MAX_SEARCH_LENGTH).optional(),
   status: z
     .string()
-    .regex(new RegExp(`^${anyStatus}(,${anyStatus})*$`), `must be ${STATUSES.join(', ')}, or several joined by commas`)
+    .regex(
+      new RegExp(`^${anyStatus}(,${anyStatus})*$`),
+      `must be ${STATUSES.join(', ')}, or several joined by commas`,
+    )
     .transform((text): Status[] => STATUSES.filter((status) => text.split(',').includes(status)))
     .optional(),
   hasReturns: z

@@ -60,7 +60,12 @@ const invoiceItemSchema = z.object({
 });
 export type InvoiceItem = z.infer<typeof invoiceItemSchema>;
 
-const returnLineSchema = z.object({ itemName: z.string(), qty: z.number(), amount: z.number(), date: dateSchema });
+const returnLineSchema = z.object({
+  itemName: z.string(),
+  qty: z.number(),
+  amount: z.number(),
+  date: dateSchema,
+});
 export type ReturnLine = z.infer<typeof returnLineSchema>;
 
 export const invoiceSchema = invoiceSummarySchema.extend({
@@ -78,7 +83,9 @@ export type Invoice = z.infer<typeof invoiceSchema>;
 export const LOOKUP_KINDS = ['method', 'type', 'issuer'] as const;
 export type LookupKind = (typeof LOOKUP_KINDS)[number];
 
-export const lookupsSchema = z.array(z.object({ id: z.string(), label: z.string(), kind: z.enum(LOOKUP_KINDS) }));
+export const lookupsSchema = z.array(
+  z.object({ id: z.string(), label: z.string(), kind: z.enum(LOOKUP_KINDS) }),
+);
 export type Lookup = z.infer<typeof lookupsSchema>[number];
 
 export interface Page<Item> {

@@ -42,7 +42,9 @@ export class StoreClock {
   /** RFC 3339, with the store's offset at that instant. */
   write(instant: number): string {
     const offset = this.offsetMinutesAt(instant);
-    const wall = new Date(instant + offset * MINUTE_MS).toISOString().slice(0, instant % 1000 === 0 ? 19 : 23);
+    const wall = new Date(instant + offset * MINUTE_MS)
+      .toISOString()
+      .slice(0, instant % 1000 === 0 ? 19 : 23);
     const hours = String(Math.floor(Math.abs(offset) / 60)).padStart(2, '0');
     const minutes = String(Math.abs(offset) % 60).padStart(2, '0');
     return `${wall}${offset < 0 ? '-' : '+'}${hours}:${minutes}`;

@@ -17,7 +17,9 @@ program
   .command('import')
   .description('import store files, in order; safe while the server runs')
   .argument('<file...>', 'JSON store files')
-  .action(async (paths: string[]) => (await import('./commands/importFiles')).importFiles(databasePath(), paths));
+  .action(async (paths: string[]) =>
+    (await import('./commands/importFiles')).importFiles(databasePath(), paths),
+  );
 
 program
   .command('serve')

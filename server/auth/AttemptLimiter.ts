@@ -22,9 +22,14 @@ export class AttemptLimiter {
     const since = this.now() - WINDOW_MS;
     this.forgetIdleAddresses(since);
     const recent = (this.byAddress.get(address) ?? []).filter(({ at }) => at > since);
-    const blocking = recent.filter((attempt) => attempt.login === login).at(-PER_LOGIN) ?? recent.at(-PER_ADDRESS);
+    const blocking =
+      recent.filter((attempt) => attempt.login === login).at(-PER_LOGIN) ?? recent.at(-PER_ADDRESS);
     if (blocking) {
-      throw new Refusal('too_many_attempts', 'Too many failed sign-ins.', Math.ceil((blocking.at - since) / 1000));
+      throw new Refusal(
+        'too_many_attempts',
+        'Too many failed sign-ins.',
+        Math.ceil((blocking.at - since) / 1000),
+      );
     }
     const attempt = { login, at: this.now() };
     this.byAddress.delete(address);

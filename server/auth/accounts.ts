@@ -45,7 +45,11 @@ const selectAccount = statement(({ tin, user_id, credential }: Holder) =>
 );
 
 /** The user who has this email, or null. Refuses an unknown store. */
-export function findLogin(db: Database, tin: string, email: string): { holder: Holder; passwordHash: string } | null {
+export function findLogin(
+  db: Database,
+  tin: string,
+  email: string,
+): { holder: Holder; passwordHash: string } | null {
   const [row] = selectLogin(db, { tin, email });
   if (!row) throw new Refusal('store_not_found', 'No store has this TIN.');
   if (row.id === null || row.credential === null || row.password_hash === null) return null;
@@ -56,7 +60,8 @@ export function findLogin(db: Database, tin: string, email: string): { holder: H
 export function admit(db: Database, holder: Holder): Account {
   const [row] = selectAccount(db, holder);
   if (!row) throw new Refusal('unauthorized', 'This sign-in has ended.');
-  if (!row.mobile_access) throw new Refusal('mobile_disabled', 'Mobile access is not enabled for this store.');
+  if (!row.mobile_access)
+    throw new Refusal('mobile_disabled', 'Mobile access is not enabled for this store.');
   if (!row.active) throw new Refusal('inactive', 'This account is inactive.');
   return {
     tin: holder.tin,

@@ -24,7 +24,9 @@ export interface KnownToken {
   readsUntil: number;
 }
 
-const insertToken = statement((row: Insertable<Tables['tokens']>) => queries.insertInto('tokens').values(row));
+const insertToken = statement((row: Insertable<Tables['tokens']>) =>
+  queries.insertInto('tokens').values(row),
+);
 
 const selectToken = statement(({ hash }: { hash: string }) =>
   queries
@@ -66,7 +68,8 @@ export class Tokens {
   find(token: string, use: 'reads_until' | 'refreshes_until'): KnownToken {
     const hash = digest('sha256', token);
     const [row] = selectToken(this.db, { hash });
-    if (!row || row[use] <= this.now()) throw new Refusal('unauthorized', 'The token is missing, unknown or expired.');
+    if (!row || row[use] <= this.now())
+      throw new Refusal('unauthorized', 'The token is missing, unknown or expired.');
     const holder = { tin: row.tin, user_id: row.user_id, credential: row.credential };
     return { hash, signIn: row.sign_in, holder, readsUntil: Number(row.reads_until) };
   }

@@ -27,9 +27,12 @@ export function importFiles(databasePath: string, paths: string[]): void {
       try {
         const file = readStoreFile(path);
         const { written, deleted } = importStore(db, file, (count) => {
-          if (count % PROGRESS_EVERY === 0) console.error(`${path}: ${count} of ${file.invoices.length} invoices`);
+          if (count % PROGRESS_EVERY === 0)
+            console.error(`${path}: ${count} of ${file.invoices.length} invoices`);
         });
-        console.log(`${path}: store ${file.store.tin}: wrote ${listCounts(written)}; deleted ${listCounts(deleted)}`);
+        console.log(
+          `${path}: store ${file.store.tin}: wrote ${listCounts(written)}; deleted ${listCounts(deleted)}`,
+        );
       } catch (error) {
         const later = index < paths.length - 1 ? ', nor from the files after it' : '';
         throw new Fault(`${path}: ${explain(error)}\nNothing was imported from this file${later}.`);

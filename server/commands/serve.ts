@@ -27,7 +27,8 @@ export async function serve(databasePath: string): Promise<void> {
     await app.listen({ host, port });
   } catch (error) {
     await app.close();
-    const cause = codeOf(error) === 'EADDRINUSE' ? 'the port is in use. Set PORT to another.' : messageOf(error);
+    const cause =
+      codeOf(error) === 'EADDRINUSE' ? 'the port is in use. Set PORT to another.' : messageOf(error);
     throw new Fault(`Cannot listen on ${host}:${port}: ${cause}`);
   }
   for (const signal of ['SIGTERM', 'SIGINT', 'SIGHUP']) process.on(signal, () => stop(app));

@@ -9,7 +9,8 @@ Settings, from the environment:
 export function databasePath(): string {
   const path = process.env.DATABASE_URL || 'data/companion.db';
   // The value is not echoed: a connection URL can hold a password.
-  if (/^(\w{2,}:|:memory:)/.test(path)) throw new Fault("DATABASE_URL must be a SQLite file's path, not a URL.");
+  if (/^(\w{2,}:|:memory:)/.test(path))
+    throw new Fault("DATABASE_URL must be a SQLite file's path, not a URL.");
   return path;
 }
 

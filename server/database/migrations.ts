@@ -31,7 +31,10 @@ function index(on: string, columns: string[]): ReturnType<typeof queries.schema.
 
 /** An index in page order for every mix of the filters, so a rare mix reads no more rows than it returns. */
 function pageIndexes(on: string, filters: string[]): Compilable[] {
-  const mixes = filters.reduce<string[][]>((found, next) => [...found, ...found.map((mix) => [...mix, next])], [[]]);
+  const mixes = filters.reduce<string[][]>(
+    (found, next) => [...found, ...found.map((mix) => [...mix, next])],
+    [[]],
+  );
   return mixes.map((mix) => index(on, ['tin', ...mix, 'at', 'id']));
 }
 
@@ -59,7 +62,16 @@ export const RECORD_MIGRATIONS: Migration[] = [
     table('invoice_items', {
       key: ['tin', 'invoice_id', 'position'],
       text: ['tin', 'invoice_id', 'name'],
-      whole: ['position', 'qty', 'unit_price', 'discount', 'tax_rate', 'tax_amount', 'line_total', 'unit_cost'],
+      whole: [
+        'position',
+        'qty',
+        'unit_price',
+        'discount',
+        'tax_rate',
+        'tax_amount',
+        'line_total',
+        'unit_cost',
+      ],
       nullable: ['unit_cost'],
     }),
     table('invoice_returns', {
@@ -76,7 +88,18 @@ export const RECORD_MIGRATIONS: Migration[] = [
     ...pageIndexes('payments', ['method_key', 'issuer_id']),
     table('expenses', {
       key: ['tin', 'id'],
-      text: ['tin', 'id', 'type', 'type_key', 'method', 'method_key', 'issuer_id', 'issuer_name', 'reference', 'note'],
+      text: [
+        'tin',
+        'id',
+        'type',
+        'type_key',
+        'method',
+        'method_key',
+        'issuer_id',
+        'issuer_name',
+        'reference',
+        'note',
+      ],
       whole: ['at', 'amount', 'tax'],
       nullable: ['reference', 'note'],
     }),

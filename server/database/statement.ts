@@ -1,5 +1,12 @@
 import type { Database, Statement } from 'better-sqlite3';
-import { type Compilable, DummyDriver, Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import {
+  type Compilable,
+  DummyDriver,
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
 import type { Tables } from './tables';
 
 /** Writes SQL, and is connected to nothing: `statement` runs what it writes. */
@@ -36,7 +43,8 @@ function shapeOf(args: Bindings): string {
 function slotsFor(args: Bindings): Bindings {
   const slots: Bindings = {};
   for (const [name, value] of Object.entries(args)) {
-    if (Array.isArray(value)) slots[name] = value.map((_, at) => new Slot((given) => (given[name] as unknown[])[at]));
+    if (Array.isArray(value))
+      slots[name] = value.map((_, at) => new Slot((given) => (given[name] as unknown[])[at]));
     else if (value !== undefined) slots[name] = new Slot((given) => given[name]);
   }
   return slots;

@@ -25,7 +25,9 @@ export function createApi(databasePath: string, now: () => number = Date.now): F
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found', 'No such route.'), request, reply));
+  app.setNotFoundHandler((request, reply) =>
+    sendError(new Refusal('not_found', 'No such route.'), request, reply),
+  );
   app.addHook('onClose', () => {
     records.close();
     tokens.close();

@@ -10,8 +10,10 @@ export function addAuthRoutes(app: FastifyInstance, gate: Gate): void {
   const typed = app.withTypeProvider<ZodTypeProvider>();
   const response = { 200: sessionSchema, default: errorReplySchema };
 
-  typed.post('/auth/login', { schema: { summary: 'Sign in', body: credentialsSchema, response } }, (request) =>
-    gate.signIn(request.body, request.ip),
+  typed.post(
+    '/auth/login',
+    { schema: { summary: 'Sign in', body: credentialsSchema, response } },
+    (request) => gate.signIn(request.body, request.ip),
   );
 
   typed.post(

@@ -8,6 +8,9 @@ export function serveBrowserBuild(app: FastifyInstance, folder: string): void {
     root: folder,
     cacheControl: false,
     setHeaders: (response, path) =>
-      response.setHeader('cache-control', CONTENT_HASHED.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+      response.setHeader(
+        'cache-control',
+        CONTENT_HASHED.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+      ),
   });
 }

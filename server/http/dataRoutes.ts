@@ -42,13 +42,17 @@ interface DataRoute<Input, Output> {
 }
 
 export function addDataRoutes(app: FastifyInstance, db: Database, gate: Gate): void {
-  function get<Input, Output>(path: string, { summary, needs, input, output, read }: DataRoute<Input, Output>): void {
+  function get<Input, Output>(
+    path: string,
+    { summary, needs, input, output, read }: DataRoute<Input, Output>,
+  ): void {
     const inPath = path.includes(':');
     // One snapshot for the account and its records, so a reply never straddles an import.
     const answer = db.transaction((request: FastifyRequest, reply: FastifyReply): Output => {
       const account = gate.reader(bearerOf(request));
       reply.header(PERMISSIONS_HEADER, account.permissions.join(',') || 'none');
-      if (needs && !account.permissions.includes(needs)) throw new Refusal('no_permission', `This needs ${needs}.`);
+      if (needs && !account.permissions.includes(needs))
+        throw new Refusal('no_permission', `This needs ${needs}.`);
       if (request.validationError) throw request.validationError;
       return read(db, account, (inPath ? request.params : request.query) as Input);
     });

@@ -5,7 +5,11 @@ import { Refusal } from '../Refusal';
 function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const [issue] = error.validation ?? [];
-  if (issue) return new Refusal('bad_request', [issue.instancePath.slice(1), issue.message].filter(Boolean).join(': '));
+  if (issue)
+    return new Refusal(
+      'bad_request',
+      [issue.instancePath.slice(1), issue.message].filter(Boolean).join(': '),
+    );
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);
   // The route's pattern, not its URL: a query string can hold a customer's name.
   console.error(`${request.method} ${request.routeOptions.url} failed:`, error);

@@ -24,7 +24,9 @@ const addToDay = statement((row: DayRow) =>
     ),
 );
 
-const deleteDays = statement(({ tin }: { tin: string }) => queries.deleteFrom('day_totals').where('tin', '=', tin));
+const deleteDays = statement(({ tin }: { tin: string }) =>
+  queries.deleteFrom('day_totals').where('tin', '=', tin),
+);
 
 const selectAmounts = {
   invoices: statement(({ tin }: { tin: string }) =>
@@ -51,7 +53,14 @@ export class DayTotals {
   /** `times` is 1 for a record written and -1 for one removed. */
   count(list: ListName, { at, amount }: { at: number | bigint; amount: Exact }, times: 1n | -1n): void {
     const day = this.clock.dayOf(Number(at));
-    const change = this.changes.get(day) ?? { tin: this.tin, day, invoice_count: 0n, invoiced: 0n, paid: 0n, spent: 0n };
+    const change = this.changes.get(day) ?? {
+      tin: this.tin,
+      day,
+      invoice_count: 0n,
+      invoiced: 0n,
+      paid: 0n,
+      spent: 0n,
+    };
     change[TOTAL_OF[list]] += amount * times;
     if (list === 'invoices') change.invoice_count += times;
     this.changes.set(day, change);

@@ -43,7 +43,9 @@ const deleteOption = statement((key: { tin: string; kind: LookupKind; list: Cash
   queries.deleteFrom('lookups').where((eb) => eb.and(key)),
 );
 
-const insertOption = statement((row: Insertable<Tables['lookups']>) => queries.insertInto('lookups').values(row));
+const insertOption = statement((row: Insertable<Tables['lookups']>) =>
+  queries.insertInto('lookups').values(row),
+);
 
 /** Notes which filter options an import touches, and afterwards brings just those up to date. */
 export class FilterOptions {

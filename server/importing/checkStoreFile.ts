@@ -13,13 +13,17 @@ export function quoted(value: unknown): string {
 
 function causeOf(issue: z.core.$ZodIssue): string {
   if (issue.code === 'invalid_value') return `must be ${issue.values.map(quoted).join(' or ')}`;
-  if (issue.code === 'invalid_type') return `must be ${/^[aeiou]/.test(issue.expected) ? 'an' : 'a'} ${issue.expected}`;
+  if (issue.code === 'invalid_type')
+    return `must be ${/^[aeiou]/.test(issue.expected) ? 'an' : 'a'} ${issue.expected}`;
   return issue.message;
 }
 
 function describe(issue: z.core.$ZodIssue, json: unknown): string {
   const place = z.core.toDotPath(issue.path) || 'the file';
-  const value = issue.path.reduce((parent, key) => (parent as Record<PropertyKey, unknown> | undefined)?.[key], json);
+  const value = issue.path.reduce(
+    (parent, key) => (parent as Record<PropertyKey, unknown> | undefined)?.[key],
+    json,
+  );
   if (value === undefined) return `${place}: is missing`;
   // A password is never printed, and an object may hold one.
   const secret = issue.path.includes('password') || (typeof value === 'object' && value !== null);
@@ -38,7 +42,9 @@ function repeatedIds(file: StoreFile): string[] {
     file.deleted?.[kind].forEach((id, index) => note(kind, id, () => `deleted.${kind}[${index}]`));
   }
   file.invoices.forEach(({ payments }, invoice) =>
-    payments.forEach(({ id }, index) => note('payments', id, () => `invoices[${invoice}].payments[${index}].id`)),
+    payments.forEach(({ id }, index) =>
+      note('payments', id, () => `invoices[${invoice}].payments[${index}].id`),
+    ),
   );
   return faults;
 }

@@ -6,7 +6,8 @@ import type { StoreClock } from '../StoreClock';
 // The kinds of value in a store file. A message continues a sentence that starts with the value.
 
 const MAX_KEY_LENGTH = 200;
-const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|([+-])([01]\d)(?::?([0-5]\d))?)?)?$/i;
+const ISO_DATE =
+  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|([+-])([01]\d)(?::?([0-5]\d))?)?)?$/i;
 
 /** A date as the file wrote it: the store's zone turns it into an instant unless it has an offset. */
 export interface WrittenDate {
@@ -33,7 +34,9 @@ function readDecimal(value: string | number, context: z.RefinementCtx): Exact {
 
 export const decimal = writtenDecimal.transform(readDecimal);
 
-export const decimalOrZero = writtenDecimal.nullish().transform((value, context) => readDecimal(value ?? 0, context));
+export const decimalOrZero = writtenDecimal
+  .nullish()
+  .transform((value, context) => readDecimal(value ?? 0, context));
 
 export const decimalOrNull = writtenDecimal
   .nullish()
@@ -52,13 +55,19 @@ export const date = z.string().transform((text, context): WrittenDate => {
   return { wallTime, offsetMinutes: zone ? offset : null };
 });
 
-export const label = z.string().trim().min(1, 'is blank').max(MAX_KEY_LENGTH, `is over ${MAX_KEY_LENGTH} characters`);
+export const label = z
+  .string()
+  .trim()
+  .min(1, 'is blank')
+  .max(MAX_KEY_LENGTH, `is over ${MAX_KEY_LENGTH} characters`);
 
-export const identifier = z.union([z.string(), z.int()], 'is not a string or a whole number').transform((value, context) => {
-  const text = String(value);
-  if (!text.trim()) return refuse(context, 'is blank');
-  return text.length > MAX_KEY_LENGTH ? refuse(context, `is over ${MAX_KEY_LENGTH} characters`) : text;
-});
+export const identifier = z
+  .union([z.string(), z.int()], 'is not a string or a whole number')
+  .transform((value, context) => {
+    const text = String(value);
+    if (!text.trim()) return refuse(context, 'is blank');
+    return text.length > MAX_KEY_LENGTH ? refuse(context, `is over ${MAX_KEY_LENGTH} characters`) : text;
+  });
 
 export const textOrNull = z
   .string()

@@ -15,11 +15,21 @@ export interface ImportCounts {
 }
 
 /** Applies a checked store file in one transaction: all of it, or none. */
-export function importStore(db: Database, file: StoreFile, onInvoiceWritten: (count: number) => void = () => {}): ImportCounts {
+export function importStore(
+  db: Database,
+  file: StoreFile,
+  onInvoiceWritten: (count: number) => void = () => {},
+): ImportCounts {
   const { store, users, invoices, expenses } = file;
   const { tin } = store;
   const clock = StoreClock.of(store.timeZone);
-  const context: ImportContext = { db, tin, clock, totals: new DayTotals(db, tin, clock), options: new FilterOptions(db, tin) };
+  const context: ImportContext = {
+    db,
+    tin,
+    clock,
+    totals: new DayTotals(db, tin, clock),
+    options: new FilterOptions(db, tin),
+  };
   const remove = (ids: string[] = [], removeOne: typeof removeUser): number =>
     ids.filter((id) => removeOne(context, id)).length;
 
@@ -37,7 +47,10 @@ export function importStore(db: Database, file: StoreFile, onInvoiceWritten: (co
       context.totals.save();
       context.options.save();
       const payments = invoices.reduce((count, invoice) => count + invoice.payments.length, 0);
-      return { written: { invoices: invoices.length, payments, expenses: expenses.length, users: users.length }, deleted };
+      return {
+        written: { invoices: invoices.length, payments, expenses: expenses.length, users: users.length },
+        deleted,
+      };
     })
     .immediate();
 }

@@ -2,9 +2,20 @@ import * as z from 'zod';
 import { WEEKDAYS } from '../../domain/period';
 import { PERMISSIONS } from '../../domain/permissions';
 import { currencySchema, emailSchema, passwordSchema, tinSchema } from '../../domain/session';
-import { date, decimal, decimalOrNull, decimalOrZero, identifier, label, textOrNull, timeZone } from './fields';
+import {
+  date,
+  decimal,
+  decimalOrNull,
+  decimalOrZero,
+  identifier,
+  label,
+  textOrNull,
+  timeZone,
+} from './fields';
 
-function optionalList<Item extends z.ZodType>(item: Item): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodArray<Item>>>, z.ZodType<z.output<Item>[]>> {
+function optionalList<Item extends z.ZodType>(
+  item: Item,
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodArray<Item>>>, z.ZodType<z.output<Item>[]>> {
   return z
     .array(item)
     .nullish()

@@ -13,7 +13,9 @@ const deleteExpense = statement((key: { tin: string; id: string }) =>
     .returning([...COUNTED_COLUMNS, 'type_key']),
 );
 
-const insertExpense = statement((row: Insertable<Tables['expenses']>) => queries.insertInto('expenses').values(row));
+const insertExpense = statement((row: Insertable<Tables['expenses']>) =>
+  queries.insertInto('expenses').values(row),
+);
 
 /** Whether there was such an expense. */
 export function removeExpense({ db, tin, totals, options }: ImportContext, id: string): boolean {

@@ -27,8 +27,12 @@ const deleteInvoice = statement((key: RecordKey) =>
     .where((eb) => eb.and(key))
     .returning(['at', 'total as amount']),
 );
-const deleteItems = statement((key: LineKey) => queries.deleteFrom('invoice_items').where((eb) => eb.and(key)));
-const deleteReturns = statement((key: LineKey) => queries.deleteFrom('invoice_returns').where((eb) => eb.and(key)));
+const deleteItems = statement((key: LineKey) =>
+  queries.deleteFrom('invoice_items').where((eb) => eb.and(key)),
+);
+const deleteReturns = statement((key: LineKey) =>
+  queries.deleteFrom('invoice_returns').where((eb) => eb.and(key)),
+);
 const deletePayments = statement((key: LineKey) =>
   queries
     .deleteFrom('payments')
@@ -36,12 +40,18 @@ const deletePayments = statement((key: LineKey) =>
     .returning(COUNTED_COLUMNS),
 );
 
-const insertInvoice = statement((row: Insertable<Tables['invoices']>) => queries.insertInto('invoices').values(row));
-const insertItem = statement((row: Insertable<Tables['invoice_items']>) => queries.insertInto('invoice_items').values(row));
+const insertInvoice = statement((row: Insertable<Tables['invoices']>) =>
+  queries.insertInto('invoices').values(row),
+);
+const insertItem = statement((row: Insertable<Tables['invoice_items']>) =>
+  queries.insertInto('invoice_items').values(row),
+);
 const insertReturn = statement((row: Insertable<Tables['invoice_returns']>) =>
   queries.insertInto('invoice_returns').values(row),
 );
-const insertPayment = statement((row: Insertable<Tables['payments']>) => queries.insertInto('payments').values(row));
+const insertPayment = statement((row: Insertable<Tables['payments']>) =>
+  queries.insertInto('payments').values(row),
+);
 
 const selectPaymentOwner = statement((key: RecordKey) =>
   queries
@@ -67,7 +77,8 @@ export function removeInvoice({ db, tin, totals, options }: ImportContext, id: s
 
 function sumOf(invoice: FileInvoice, list: 'returns' | 'payments', index: number): Exact {
   const sum = sumExact(invoice[list].map(({ amount }) => amount));
-  if (magnitude(sum) >= AMOUNT_LIMIT) throw new Fault(`invoices[${index}].${list}: their sum is not under ten trillion`);
+  if (magnitude(sum) >= AMOUNT_LIMIT)
+    throw new Fault(`invoices[${index}].${list}: their sum is not under ten trillion`);
   return sum;
 }
 
@@ -112,14 +123,25 @@ function writeLines({ db, tin, clock }: ImportContext, { id, items, returns }: F
     }),
   );
   returns.forEach(({ itemName, qty, amount, date }, position) =>
-    insertReturn(db, { tin, invoice_id: id, position, item_name: itemName, qty, amount, at: instantOf(date, clock) }),
+    insertReturn(db, {
+      tin,
+      invoice_id: id,
+      position,
+      item_name: itemName,
+      qty,
+      amount,
+      at: instantOf(date, clock),
+    }),
   );
 }
 
 function writePayments(context: ImportContext, invoice: FileInvoice, index: number): void {
   const { db, tin, totals, options } = context;
   invoice.payments.forEach((payment, position) => {
-    const row = Object.assign(cashColumns(context, payment), { invoice_id: invoice.id, invoice_number: invoice.number });
+    const row = Object.assign(cashColumns(context, payment), {
+      invoice_id: invoice.id,
+      invoice_number: invoice.number,
+    });
     try {
       insertPayment(db, row);
     } catch (error) {
@@ -134,7 +156,11 @@ function writePayments(context: ImportContext, invoice: FileInvoice, index: numb
   });
 }
 
-export function writeInvoices(context: ImportContext, invoices: FileInvoice[], onWritten: (count: number) => void): void {
+export function writeInvoices(
+  context: ImportContext,
+  invoices: FileInvoice[],
+  onWritten: (count: number) => void,
+): void {
   // All the old versions go first, so that a payment can move between two of them.
   for (const { id } of invoices) removeInvoice(context, id);
   invoices.forEach((invoice, index) => {

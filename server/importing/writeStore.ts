@@ -10,7 +10,9 @@ const deleteStore = statement(({ tin }: { tin: string }) =>
   queries.deleteFrom('stores').where('tin', '=', tin).returning(['currency', 'time_zone']),
 );
 
-const insertStore = statement((row: Insertable<Tables['stores']>) => queries.insertInto('stores').values(row));
+const insertStore = statement((row: Insertable<Tables['stores']>) =>
+  queries.insertInto('stores').values(row),
+);
 
 const selectAnyRecord = statement(({ tin }: { tin: string }) =>
   queries

@@ -44,7 +44,16 @@ export function writeUsers({ db, tin }: ImportContext, users: StoreFile['users']
     const secret = secretFor(password, known[index]);
     if (!secret) throw new Fault(`users[${index}].password: is missing, and a new user needs one`);
     const [rival] = selectByEmail(db, { tin, email });
-    if (rival) throw new Fault(`users[${index}].email: ${quoted(email)} already belongs to user ${quoted(rival.id)}`);
-    insertUser(db, { tin, id, email, ...secret, role, active: Number(active), permissions: permissions.join(',') });
+    if (rival)
+      throw new Fault(`users[${index}].email: ${quoted(email)} already belongs to user ${quoted(rival.id)}`);
+    insertUser(db, {
+      tin,
+      id,
+      email,
+      ...secret,
+      role,
+      active: Number(active),
+      permissions: permissions.join(','),
+    });
   });
 }

@@ -5,7 +5,13 @@ import type { Expense, Page } from '../../domain/records';
 import type { Account } from '../auth/accounts';
 import { queries, statement } from '../database/statement';
 import { Refusal } from '../Refusal';
-import { CASH_COLUMNS, type CashWindow, cashWindow, presentCashMovement, withinCashWindow } from './cashMovements';
+import {
+  CASH_COLUMNS,
+  type CashWindow,
+  cashWindow,
+  presentCashMovement,
+  withinCashWindow,
+} from './cashMovements';
 import { readPage } from './paging';
 
 const expenses = queries.selectFrom('expenses').select([...CASH_COLUMNS, 'type', 'tax', 'reference', 'note']);

@@ -10,7 +10,16 @@ import { queries, statement } from '../database/statement';
 import type { Bound, Tables } from '../database/tables';
 import { readPage, type Window, within } from './paging';
 
-export const SUMMARY_COLUMNS = ['id', 'at', 'number', 'customer_name', 'total', 'returned', 'paid', 'has_returns'] as const;
+export const SUMMARY_COLUMNS = [
+  'id',
+  'at',
+  'number',
+  'customer_name',
+  'total',
+  'returned',
+  'paid',
+  'has_returns',
+] as const;
 type SummaryRow = Pick<Selectable<Tables['invoices']>, (typeof SUMMARY_COLUMNS)[number]>;
 
 interface Filters {

@@ -58,6 +58,8 @@ export function readPage<Row extends { at: bigint; id: string }, Item>(
   const last = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return {
     items: rows.slice(0, query.limit).map((row) => present(row, account)),
-    nextCursor: last ? Buffer.from(JSON.stringify([scope, Number(last.at), last.id])).toString('base64url') : null,
+    nextCursor: last
+      ? Buffer.from(JSON.stringify([scope, Number(last.at), last.id])).toString('base64url')
+      : null,
   };
 }

@@ -3,7 +3,13 @@ import type { PaymentQuery } from '../../domain/queries';
 import type { Page, Payment } from '../../domain/records';
 import type { Account } from '../auth/accounts';
 import { queries, statement } from '../database/statement';
-import { CASH_COLUMNS, type CashWindow, cashWindow, presentCashMovement, withinCashWindow } from './cashMovements';
+import {
+  CASH_COLUMNS,
+  type CashWindow,
+  cashWindow,
+  presentCashMovement,
+  withinCashWindow,
+} from './cashMovements';
 import { readPage } from './paging';
 
 const payments = queries.selectFrom('payments').select([...CASH_COLUMNS, 'invoice_id', 'invoice_number']);

@@ -11,7 +11,9 @@ const selectTotals = statement(({ tin, first, last }: { tin: string; first: Boun
   queries
     .selectFrom('day_totals')
     .select(({ fn }) =>
-      (['invoice_count', 'invoiced', 'paid', 'spent'] as const).map((total) => fn.sum<bigint | null>(total).as(total)),
+      (['invoice_count', 'invoiced', 'paid', 'spent'] as const).map((total) =>
+        fn.sum<bigint | null>(total).as(total),
+      ),
     )
     .where('tin', '=', tin)
     .where('day', '>=', first)
@@ -19,8 +21,13 @@ const selectTotals = statement(({ tin, first, last }: { tin: string; first: Boun
 );
 
 export function readSummary(db: Database, { tin, permissions }: Account, period: DayRange): Summary {
-  const [sums] = selectTotals(db, { tin, first: BigInt(dayNumber(period.from)), last: BigInt(dayNumber(period.to)) });
-  const given = (needs: Permission, figure: number): number | null => (permissions.includes(needs) ? figure : null);
+  const [sums] = selectTotals(db, {
+    tin,
+    first: BigInt(dayNumber(period.from)),
+    last: BigInt(dayNumber(period.to)),
+  });
+  const given = (needs: Permission, figure: number): number | null =>
+    permissions.includes(needs) ? figure : null;
   return {
     period,
     invoiceCount: given('view_invoices', Number(sums?.invoice_count ?? 0n)),

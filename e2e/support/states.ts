@@ -1,0 +1,210 @@
+// Every screen and state of the app. A new one joins this table, and is then audited in both
+// appearances and both languages, and at the smallest width with the largest text.
+import { expect } from '@playwright/test';
+
+const shows = (phone, key) => expect(phone.text(key)).toBeVisible();
+const hasRows = (phone) => expect(phone.rows.first()).toBeVisible();
+const isLoading = (phone) => expect(phone.page.getByRole('progressbar').first()).toBeVisible();
+
+async function onTab(phone, tab, who, tin) {
+  await phone.signIn(who, tin);
+  await phone.settled();
+  await phone.tab(tab);
+}
+
+async function onList(phone, tab, who, tin) {
+  await onTab(phone, tab, who, tin);
+  await hasRows(phone);
+}
+
+async function onDetail(phone, tab, who, tin, shown = 'items') {
+  await onList(phone, tab, who, tin);
+  await phone.rows.first().click();
+  await shows(phone, shown);
+}
+
+async function onCalendar(phone) {
+  await onList(phone, 'overview');
+  await phone.choose('period', phone.t('custom'));
+}
+
+async function onRelaunch(phone, trouble) {
+  await onList(phone, 'overview');
+  await trouble();
+  await phone.page.reload();
+}
+
+async function hold(phone, control) {
+  await control.hover();
+  await phone.page.mouse.down();
+  // A press shows after a moment, so that a scroll does not flash it.
+  await phone.page.waitForTimeout(200);
+}
+
+export const STATES = {
+  'sign-in': (phone) => expect(phone.button('signIn')).toBeDisabled(),
+  'sign-in with field errors': async (phone) => {
+    await phone.fill('123', 'not an', '');
+    await phone.field('tin').focus();
+    await shows(phone, 'passwordInvalid');
+  },
+  'sign-in refused': async (phone) => {
+    await phone.submit('9012');
+    await shows(phone, 'mobileDisabled');
+  },
+  'sign-in with the button pressed': async (phone) => {
+    await phone.fill('1234');
+    await phone.button('showPassword').click();
+    await hold(phone, phone.button('signIn'));
+  },
+  'sign-in offline': async (phone) => {
+    await phone.fill('1234');
+    await phone.setOffline(true);
+  },
+  'sign-in after the session ended': async (phone) => {
+    await onRelaunch(phone, () => phone.fail(/auth\/refresh/, 401, 'unauthorized'));
+    await shows(phone, 'sessionExpired');
+  },
+  'launch loading': async (phone) => {
+    await onRelaunch(phone, () => phone.stall(/auth\/refresh/));
+    await isLoading(phone);
+  },
+  'launch failed': async (phone) => {
+    await onRelaunch(phone, () => phone.fail(/auth\/refresh/));
+    await shows(phone, 'loadFailed');
+  },
+  overview: (phone) => onList(phone, 'overview'),
+  'overview with huge amounts': (phone) => onList(phone, 'overview', 'owner', '5678'),
+  'overview with locked tiles': async (phone) => {
+    await onTab(phone, 'overview', 'teller');
+    await shows(phone, 'noPermission');
+  },
+  'overview of a new store': async (phone) => {
+    await onTab(phone, 'overview', 'owner', '0007');
+    await shows(phone, 'noInvoices');
+  },
+  'overview loading': async (phone) => {
+    await phone.stall();
+    await phone.signIn();
+    await isLoading(phone);
+  },
+  'overview failed': async (phone) => {
+    await phone.fail();
+    await phone.signIn();
+    await shows(phone, 'loadFailed');
+  },
+  'overview after a failed refresh': async (phone) => {
+    await onList(phone, 'overview');
+    await phone.fail();
+    await phone.button('refresh').click();
+    await shows(phone, 'stale');
+  },
+  'period picker': async (phone) => {
+    await onList(phone, 'invoices');
+    await phone.pill('period').click();
+    await expect(phone.radio(phone.t('allDates'))).toBeVisible();
+  },
+  calendar: async (phone) => {
+    await onCalendar(phone);
+    await expect(phone.button('apply')).toBeEnabled();
+  },
+  'calendar with a refused range': async (phone) => {
+    await onCalendar(phone);
+    await phone.button('nextMonth').click();
+    await phone.page.getByRole('button', { name: /^(12|١٢) / }).click();
+    await expect(phone.button('apply')).toBeDisabled();
+  },
+  'invoices with every chip': async (phone) => {
+    await onList(phone, 'invoices');
+    await phone.choose('period', phone.t('allDates'));
+    await phone.choose('status', phone.t('stillOwed'));
+    await expect(phone.row('INV-old')).toBeVisible();
+  },
+  'invoices with a row pressed': async (phone) => {
+    await onList(phone, 'invoices');
+    await hold(phone, phone.rows.first());
+  },
+  'invoices with a pill focused': async (phone) => {
+    await onList(phone, 'invoices');
+    await phone.field('searchInvoices').focus();
+    await phone.page.keyboard.press('Tab');
+    await expect(phone.pill('period')).toBeFocused();
+  },
+  'invoices with no match': async (phone) => {
+    await onList(phone, 'invoices');
+    await phone.page.getByRole('checkbox').click();
+    await phone.field('searchInvoices').fill('zzz');
+    await shows(phone, 'noInvoiceMatches');
+  },
+  'invoices offline': async (phone) => {
+    await onList(phone, 'invoices');
+    await phone.setOffline(true);
+  },
+  'invoice detail': async (phone) => {
+    await phone.signIn();
+    await phone.findInvoice('1038');
+    await shows(phone, 'returns');
+  },
+  'invoice detail owed to the customer': async (phone) => {
+    await phone.signIn('clerk');
+    await phone.findInvoice('cedar');
+    await shows(phone, 'owedToCustomer');
+  },
+  'invoice detail with huge amounts': (phone) => onDetail(phone, 'invoices', 'owner', '5678'),
+  'invoice detail loading': async (phone) => {
+    await phone.stall(/invoices\//);
+    await onDetail(phone, 'invoices', 'owner', '1234', 'remaining');
+  },
+  'invoice detail of a voided invoice': async (phone) => {
+    await phone.fail(/invoices\//, 404, 'not_found');
+    await onDetail(phone, 'invoices', 'owner', '1234', 'recordMissing');
+  },
+  'payments with a refund': async (phone) => {
+    await onList(phone, 'payments');
+    await phone.choose('period', phone.t('custom'));
+    await phone.button('previousMonth').click();
+    await phone.button('previousMonth').click();
+    for (const day of [/^(1|١) /, /^(28|٢٨) /]) await phone.page.getByRole('button', { name: day }).click();
+    await phone.button('apply').click();
+    await expect(phone.row(phone.t('refund'))).toBeVisible();
+  },
+  'payments empty': async (phone) => {
+    await onTab(phone, 'payments', 'owner', '0007');
+    await shows(phone, 'noPayments');
+  },
+  'payments never loaded, offline': async (phone) => {
+    await onList(phone, 'overview');
+    await phone.setOffline(true);
+    await phone.tab('payments');
+    await shows(phone, 'waitingForConnection');
+  },
+  'expenses filtered': async (phone) => {
+    await onList(phone, 'expenses');
+    await phone.choose('type', 'Fuel');
+    await expect(phone.rows).toHaveCount(3);
+  },
+  'expenses with a picker that failed': async (phone) => {
+    await onList(phone, 'expenses');
+    await phone.fail(/lookups/);
+    await phone.pill('issuer').click();
+    await expect(phone.button('retry')).toBeVisible();
+  },
+  'expenses without permission': async (phone) => {
+    await onTab(phone, 'expenses', 'manager');
+    await shows(phone, 'noPermission');
+  },
+  'expense detail': async (phone) => {
+    await onList(phone, 'expenses');
+    await phone.rows.last().click();
+    await shows(phone, 'includesTax');
+  },
+  settings: async (phone) => {
+    await onTab(phone, 'settings');
+    await shows(phone, 'appearance');
+  },
+  'log-out dialog': async (phone) => {
+    await onTab(phone, 'settings');
+    await phone.button('logOut').click();
+    await expect(phone.page.getByRole('dialog')).toBeVisible();
+  },
+};

@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { errorReplySchema } from '../../domain/errors';
+import { commonPermissions, PERMISSIONS_HEADER } from '../../domain/permissions';
+import {
+  expensePageSchema,
+  expenseSchema,
+  invoicePageSchema,
+  invoiceSchema,
+  lookupsSchema,
+  paymentPageSchema,
+  summarySchema,
+} from '../../domain/records';
+import { sessionSchema } from '../../domain/session';
+import { type ApiClient, ApiError, type Caller } from './ApiClient';
+
+function withQuery(path: string, query: object): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  return `${path}?${new URLSearchParams(given.map(([name, value]) => [name, String(value)]))}`;
+}
+
+function refusalIn(response: Response, body: unknown): ApiError {
+  // Only the API's own errors count as refusals: a proxy's 401 page must not sign anyone out.
+  const failure = errorReplySchema.safeParse(body).data?.error ?? 'server_error';
+  return new ApiError(failure, Number(response.headers.get('retry-after')) || undefined);
+}
+
+export function createHttpClient(address: string): ApiClient {
+  async function send<Reply>(
+    method: 'GET' | 'POST',
+    path: string,
+    { token, signal, onPermissions }: Caller,
+    schema: z.ZodType<Reply>,
+    payload?: object,
+  ): Promise<Reply> {
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(payload && { 'content-type': 'application/json' }),
+    };
+    const response = await fetch(address + path, {
+      method,
+      headers,
+      signal,
+      body: JSON.stringify(payload),
+    }).catch(() => {
+      throw new ApiError('network');
+    });
+    const body: unknown = await response.json().catch(() => undefined);
+    const held = response.headers.get(PERMISSIONS_HEADER);
+    if (held) onPermissions?.(commonPermissions(held.split(',')));
+    if (!response.ok) throw refusalIn(response, body);
+    const reply = schema.safeParse(body);
+    if (!reply.success) throw new ApiError('bad_reply');
+    return reply.data;
+  }
+
+  return {
+    signIn: (caller, credentials) => send('POST', '/auth/login', caller, sessionSchema, credentials),
+    refresh: (caller) => send('POST', '/auth/refresh', caller, sessionSchema),
+    logOut: (caller) => send('POST', '/auth/logout', caller, z.void()),
+    summary: (caller, period) => send('GET', withQuery('/summary', period), caller, summarySchema),
+    invoices: (caller, request) => send('GET', withQuery('/invoices', request), caller, invoicePageSchema),
+    invoice: (caller, id) => send('GET', `/invoices/${encodeURIComponent(id)}`, caller, invoiceSchema),
+    payments: (caller, request) => send('GET', withQuery('/payments', request), caller, paymentPageSchema),
+    expenses: (caller, request) => send('GET', withQuery('/expenses', request), caller, expensePageSchema),
+    expense: (caller, id) => send('GET', `/expenses/${encodeURIComponent(id)}`, caller, expenseSchema),
+    lookups: (caller, kind) => send('GET', withQuery('/lookups', { kind }), caller, lookupsSchema),
+  };
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { BORDER, RADIUS, SPACE } from '../../styles/layout';
+import type { ColorRole } from '../../styles/palettes';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Look {
+  text: ColorRole;
+  fill?: ColorRole;
+  pressedFill?: ColorRole;
+  outlined?: boolean;
+}
+
+const LOOKS = {
+  filled: { text: 'onPrimary', fill: 'primary', pressedFill: 'primaryPressed' },
+  outlined: { text: 'primary', outlined: true },
+  danger: { text: 'error', outlined: true },
+  plain: { text: 'primary' },
+} satisfies Record<string, Look>;
+
+const DISABLED: Look = { text: 'outline', fill: 'surfaceVariant' };
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof LOOKS;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+/** Unlike Paper's, its label wraps at large text sizes. */
+export function Button({ label, onPress, kind = 'outlined', icon, disabled }: ButtonProps): ReactElement {
+  const { palette } = useAppTheme();
+  const { text, fill, pressedFill, outlined }: Look = disabled ? DISABLED : LOOKS[kind];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      fill={fill}
+      pressedFill={pressedFill}
+      style={[styles.button, outlined && { borderWidth: BORDER, borderColor: palette.outline }]}
+    >
+      {icon && <Icon name={icon} color={text} />}
+      <AppText variant="strong" color={text} centered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    minHeight: 48,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Platform, StyleSheet, type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useDirection } from '../../hooks/useLocale';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/layout';
+import { TYPE } from '../../styles/typography';
+import { Icon, type IconName } from './Icon';
+
+export interface InputProps extends Omit<
+  TextInputProps,
+  'style' | 'selectionColor' | 'cursorColor' | 'placeholderTextColor'
+> {
+  ref?: Ref<NativeInput>;
+  /** Its accessible name. */
+  name: string;
+  icon: IconName;
+  /** A button at its end. */
+  action?: ReactNode;
+  invalid?: boolean;
+  rounded?: boolean;
+  /** For an email, a TIN or a password, whose characters keep their order in Arabic too. */
+  leftToRight?: boolean;
+}
+
+/** A text box, with the keyboard, caret and selection in the app's appearance. */
+export function Input({
+  name,
+  icon,
+  action,
+  invalid,
+  rounded,
+  leftToRight,
+  ...props
+}: InputProps): ReactElement {
+  const { palette, scheme } = useAppTheme();
+  const direction = useDirection();
+  return (
+    <View>
+      <TextInput
+        {...props}
+        mode="outlined"
+        accessibilityLabel={name}
+        aria-invalid={invalid}
+        error={invalid}
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardAppearance={scheme}
+        cursorColor={palette.primary}
+        selectionHandleColor={palette.primary}
+        // iOS draws the caret in this colour and thins it for a selection; Android paints it solid behind the text.
+        selectionColor={Platform.OS === 'android' ? palette.primaryContainer : palette.primary}
+        placeholderTextColor={palette.onSurfaceVariant}
+        outlineColor={palette.outline}
+        outlineStyle={{ borderRadius: rounded ? RADIUS.pill : RADIUS.card }}
+        style={[styles.box, { backgroundColor: rounded ? palette.surfaceVariant : palette.surface }]}
+        contentStyle={{
+          paddingStart: ICON_ROOM,
+          paddingEnd: ICON_ROOM,
+          textAlign: direction === 'rtl' ? 'right' : 'left',
+          writingDirection: leftToRight ? 'ltr' : direction,
+        }}
+      />
+      {/* Placed here because Paper's own adornments do not mirror in the browser. */}
+      <View style={[styles.side, styles.icon]}>
+        <Icon name={icon} />
+      </View>
+      <View style={[styles.side, styles.action]}>{action}</View>
+    </View>
+  );
+}
+
+const ICON_ROOM = TOUCH_TARGET + SPACE.xs;
+
+const styles = StyleSheet.create({
+  box: { fontSize: TYPE.body.fontSize, height: TYPE.body.lineHeight + SPACE.xl },
+  side: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  icon: { start: SPACE.lg, pointerEvents: 'none' },
+  action: { end: SPACE.xs },
+});

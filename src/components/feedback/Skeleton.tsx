@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, type DimensionValue, Platform, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useTranslate } from '../../hooks/useLocale';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { RADIUS, SPACE } from '../../styles/layout';
+import { Card } from '../basics/Card';
+
+const HALF_PULSE_MS = 700;
+
+/** Makes its bars pulse, unless the system asks for reduced motion. */
+export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+  const t = useTranslate();
+  const still = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (still) return;
+    const fade = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: HALF_PULSE_MS,
+        useNativeDriver: Platform.OS !== 'web',
+        isInteraction: false,
+      });
+    const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
+    pulse.start();
+    return () => {
+      pulse.stop();
+      opacity.setValue(1);
+    };
+  }, [opacity, still]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={{ opacity }}>
+      {children}
+    </Animated.View>
+  );
+}
+
+export function Bar({ width, height = 16 }: { width: DimensionValue; height?: number }): ReactElement {
+  const { palette } = useAppTheme();
+  return <View style={[styles.bar, { width, height, backgroundColor: palette.surfaceVariant }]} />;
+}
+
+export function RowSkeletons({ count }: { count: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index} style={styles.row}>
+          <View style={styles.line}>
+            <Bar width="45%" />
+            <Bar width="22%" />
+          </View>
+          <Bar width="60%" height={12} />
+          <Bar width="24%" height={20} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: RADIUS.chip, marginVertical: SPACE.xs },
+  row: { marginBottom: SPACE.sm },
+  line: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { Expense } from '../../../domain/records';
+import { useFormats, useTranslate } from '../../hooks/useLocale';
+import { UNKNOWN } from '../../i18n/numberFormats';
+import { AppText } from '../basics/AppText';
+import { Card } from '../basics/Card';
+import { Fact } from '../basics/Fact';
+import { Rule } from '../basics/Rule';
+import { SectionTitle } from '../basics/SectionTitle';
+import { Headline } from './Headline';
+
+export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
+  const t = useTranslate();
+  const { name, code, money, dateTime } = useFormats();
+  return (
+    <>
+      <Card>
+        <AppText variant="title">{name(expense.type)}</AppText>
+        <Rule />
+        <Headline label={t('amount')} amount={money(expense.amount)} />
+        <Fact figure label={t('tax')} value={money(expense.tax)} />
+        <AppText variant="detail" color="onSurfaceVariant">
+          {t('includesTax')}
+        </AppText>
+      </Card>
+      <SectionTitle>{t('details')}</SectionTitle>
+      <Card>
+        <Fact label={t('date')} value={dateTime(expense.date)} />
+        <Fact label={t('method')} value={name(expense.method)} />
+        <Fact label={t('issuer')} value={name(expense.issuerName)} />
+        <Fact label={t('reference')} value={code(expense.reference ?? UNKNOWN)} />
+        <Fact label={t('note')} value={name(expense.note ?? UNKNOWN)} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { InvoiceSummary } from '../../../domain/records';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useTranslate } from '../../hooks/useLocale';
+import { useTextScale } from '../../hooks/useTextScale';
+import { RADIUS, SPACE } from '../../styles/layout';
+import { AppText } from '../basics/AppText';
+import { Glyph } from '../basics/Glyph';
+
+const CHIPS = {
+  paid: { text: 'onPaid', word: 'paid' },
+  partial: { text: 'onPartial', word: 'partial' },
+  unpaid: { text: 'onUnpaid', word: 'unpaid' },
+  returned: { text: 'onReturned', word: 'returnBadge' },
+} as const;
+
+/** A colour, an icon and a word, so that it reads without the colour. */
+function Chip({ kind }: { kind: keyof typeof CHIPS }): ReactElement {
+  const t = useTranslate();
+  const { palette } = useAppTheme();
+  const { text, word } = CHIPS[kind];
+  return (
+    <View style={[styles.chip, { backgroundColor: palette[kind] }]}>
+      <Glyph name={kind} size={14 * useTextScale()} color={text} />
+      <AppText variant="chip" color={text}>
+        {t(word)}
+      </AppText>
+    </View>
+  );
+}
+
+export function StatusChips({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+  return (
+    <View style={styles.chips}>
+      <Chip kind={invoice.status} />
+      {invoice.hasReturns && <Chip kind="returned" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, flexGrow: 1, flexShrink: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.chip,
+  },
+});

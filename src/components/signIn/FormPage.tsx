@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { PAGE_CONTENT, SPACE } from '../../styles/layout';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { useScrollProps } from '../layout/useScrollProps';
+
+interface FormPageProps {
+  /** Steps aside while the keyboard is open, to leave the fields room. */
+  top: ReactNode;
+  children: ReactNode;
+  /** Follows the fields, and stays above the keyboard while they scroll. */
+  footer: ReactNode;
+}
+
+export function FormPage({ top, children, footer }: FormPageProps): ReactElement {
+  const { palette } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const typing = useKeyboardOpen();
+  return (
+    // Android is drawn edge to edge and no longer resizes for the keyboard, so it needs the padding too.
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: palette.background }]}
+    >
+      <View style={{ height: insets.top, backgroundColor: palette.header }} />
+      <ScrollView
+        {...useScrollProps()}
+        style={styles.scroller}
+        contentContainerStyle={undefined}
+        bounces={false}
+      >
+        {!typing && top}
+        <OfflineBanner />
+        <View style={styles.fields}>{children}</View>
+      </ScrollView>
+      <View style={[styles.footer, !typing && { marginBottom: insets.bottom }]}>{footer}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  fields: { ...PAGE_CONTENT, paddingBottom: 0 },
+  footer: { ...PAGE_CONTENT, gap: SPACE.sm, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLanguage, useTranslate } from '../../hooks/useLocale';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
+import { chooseLanguage } from '../../state/preferences';
+import { BORDER, PAGE_CONTENT, RADIUS, SPACE } from '../../styles/layout';
+import { LOGO_BOX, LOGO_PATH } from '../../styles/logo';
+import { AppText, Figure } from '../basics/AppText';
+import { Icon } from '../basics/Icon';
+import { Touchable } from '../basics/Touchable';
+
+const LOGO_SIZE = 64;
+
+/** The top of Sign-in: the app's mark and name, and the switch to the other language. */
+export function Welcome(): ReactElement {
+  const t = useTranslate();
+  const { palette } = useAppTheme();
+  const other = useLanguage() === 'en' ? 'ar' : 'en';
+  return (
+    <View id="welcome" style={{ backgroundColor: palette.header }}>
+      <View style={styles.content}>
+        <View style={styles.top}>
+          <View aria-hidden style={styles.logo}>
+            <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox={`0 0 ${LOGO_BOX} ${LOGO_BOX}`}>
+              <Path d={LOGO_PATH} fill={palette.onHeader} fillRule="evenodd" />
+            </Svg>
+          </View>
+          <Touchable
+            pressedFill="headerPressed"
+            onPress={() => void chooseLanguage(other)}
+            style={[styles.language, { borderColor: palette.onHeader }]}
+          >
+            <Icon name="translate" color="onHeader" />
+            <AppText variant="label" color="onHeader">
+              {LANGUAGE_NAMES[other]}
+            </AppText>
+          </Touchable>
+        </View>
+        <Figure role="heading" aria-level={1} variant="display" color="onHeader">
+          {t('appName')}
+        </Figure>
+        <AppText color="onHeader">{t('tagline')}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...PAGE_CONTENT, paddingBottom: SPACE.xl },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    marginBottom: SPACE.sm,
+  },
+  // The mark's box has a margin of its own.
+  logo: { marginStart: -SPACE.md, marginTop: SPACE.lg },
+  language: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    borderWidth: BORDER,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { PRESETS } from '../../domain/period';
+import { Banner } from '../components/feedback/Banner';
+import { Screen } from '../components/layout/Screen';
+import { ScrollPage } from '../components/layout/ScrollPage';
+import { AccountCard } from '../components/settings/AccountCard';
+import { AppearanceChoice } from '../components/settings/AppearanceChoice';
+import { ChoiceGroup } from '../components/settings/ChoiceGroup';
+import { LogOutButton } from '../components/settings/LogOutButton';
+import { useTranslate } from '../hooks/useLocale';
+import { LANGUAGE_NAMES, LANGUAGES } from '../i18n/languages';
+import { chooseDefaultPeriod } from '../state/filters';
+import { chooseLanguage, usePreferences } from '../state/preferences';
+
+export function Settings(): ReactElement {
+  const t = useTranslate();
+  const { language, defaultPeriod, saveFailed } = usePreferences();
+  return (
+    <Screen title={t('settings')}>
+      {saveFailed && <Banner flush message={t('saveFailed')} />}
+      <ScrollPage>
+        <AccountCard />
+        <AppearanceChoice />
+        <ChoiceGroup
+          title={t('language')}
+          choices={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          chosen={language}
+          onChoose={chooseLanguage}
+        />
+        <ChoiceGroup
+          title={t('defaultPeriod')}
+          choices={PRESETS.map((value) => ({ value, label: t(value) }))}
+          chosen={defaultPeriod}
+          onChoose={chooseDefaultPeriod}
+        />
+        <LogOutButton />
+      </ScrollPage>
+    </Screen>
+  );
+}
