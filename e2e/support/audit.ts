@@ -1,6 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 
 const CONTRAST = 'color-contrast-enhanced';
+
+// Axe takes joined Arabic letters for an icon font's ligature, and silently leaves them unjudged.
+// The planted text in the Arabic runs shows whether this still stops it.
+const axeSource = axe.source.replace(/function _?isIconLigature\(\w+\) \{/, '$& return false;');
 
 /** The open dialog, where there is one: what lies under its scrim is not being read. */
 async function audited(page) {
@@ -9,7 +14,7 @@ async function audited(page) {
 
 /** Runs axe with 7:1 contrast. `unjudged` lists the texts whose contrast it could not work out. */
 export async function audit(page, onlyContrast = false) {
-  const builder = new AxeBuilder({ page }).include(await audited(page));
+  const builder = new AxeBuilder({ page, axeSource }).include(await audited(page));
   const options = onlyContrast ? { runOnly: [CONTRAST] } : { rules: { [CONTRAST]: { enabled: true } } };
   const { violations, passes, incomplete } = await builder.options(options).analyze();
   const contrast = (results) => results.find(({ id }) => id === CONTRAST)?.nodes ?? [];
@@ -49,21 +54,31 @@ export function clippedTexts(page) {
       if (box.closest('[aria-hidden=true], script, noscript') || !box.checkVisibility() || !node.data.trim())
         continue;
       const range = document.createRange();
-      range.selectNode(node);
+
       const givesWay = getComputedStyle(box).textOverflow === 'ellipsis';
-      const { left, right } = (givesWay ? box : range).getBoundingClientRect();
+      const rectsOf = ({ 0: text, index }) => {
+        range.setStart(node, index);
+        range.setEnd(node, index + text.length);
+        return [...range.getClientRects()];
+      };
+      const words = givesWay
+        ? [box.getBoundingClientRect()]
+        : [...node.data.matchAll(/\S+/g)].flatMap(rectsOf);
       const frame = (
         box.closest('button, [role=radio], [role=tab]') ?? box.parentElement
       ).getBoundingClientRect();
-      if (left < Math.max(0, frame.left) - 1 || right > Math.min(innerWidth, frame.right) + 1)
+      if (
+        words.some(
+          ({ left, right }) =>
+            left < Math.max(0, frame.left) - 1 || right > Math.min(innerWidth, frame.right) + 1,
+        )
+      )
         faults.push(`spills: ${node.data}`);
 
       const wholes = box.closest('[role=tab]') ? /.+/g : /[\d٠-٩][\d٠-٩,٬]*[.٫][\d٠-٩]{2}/g;
-      for (const { 0: whole, index } of node.data.matchAll(wholes)) {
-        range.setStart(node, index);
-        range.setEnd(node, index + whole.length);
-        const lines = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
-        if (givesWay || lines.size > 1) faults.push(`split: ${whole}`);
+      for (const whole of node.data.matchAll(wholes)) {
+        const lines = new Set(rectsOf(whole).map(({ top }) => Math.round(top)));
+        if (givesWay || lines.size > 1) faults.push(`split: ${whole[0]}`);
       }
     }
     return faults;

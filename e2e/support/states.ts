@@ -111,7 +111,7 @@ export const STATES = {
   'calendar with a refused range': async (phone) => {
     await onCalendar(phone);
     await phone.button('nextMonth').click();
-    await phone.page.getByRole('button', { name: /^(12|١٢) / }).click();
+    await phone.page.getByRole('button', { name: /^\u2067?(12|١٢) / }).click();
     await expect(phone.button('apply')).toBeDisabled();
   },
   'invoices with every chip': async (phone) => {
@@ -164,7 +164,8 @@ export const STATES = {
     await phone.choose('period', phone.t('custom'));
     await phone.button('previousMonth').click();
     await phone.button('previousMonth').click();
-    for (const day of [/^(1|١) /, /^(28|٢٨) /]) await phone.page.getByRole('button', { name: day }).click();
+    for (const day of [/^\u2067?(1|١) /, /^\u2067?(28|٢٨) /])
+      await phone.page.getByRole('button', { name: day }).click();
     await phone.button('apply').click();
     await expect(phone.row(phone.t('refund'))).toBeVisible();
   },

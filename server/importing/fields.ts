@@ -6,6 +6,7 @@ import type { StoreClock } from '../StoreClock';
 // The kinds of value in a store file. A message continues a sentence that starts with the value.
 
 const MAX_KEY_LENGTH = 200;
+const NOT_AN_ID = 'is not a string or a whole number';
 const ISO_DATE =
   /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|([+-])([01]\d)(?::?([0-5]\d))?)?)?$/i;
 
@@ -62,7 +63,7 @@ export const label = z
   .max(MAX_KEY_LENGTH, `is over ${MAX_KEY_LENGTH} characters`);
 
 export const identifier = z
-  .union([z.string(), z.int()], 'is not a string or a whole number')
+  .union([z.string(), z.number().multipleOf(1, NOT_AN_ID)], NOT_AN_ID)
   .transform((value, context) => {
     const text = String(value);
     if (!text.trim()) return refuse(context, 'is blank');

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ListName } from '../../domain/permissions';
 import { clearListFilters } from '../state/filters';
+import { dropOutdatedDetail } from '../state/listedRecords';
 import { queryClient } from '../state/queryClient';
 import type { StackParamList, TabParamList } from '../types/navigation';
 
@@ -17,8 +18,14 @@ export function useOpen(): Open {
   const navigation = useNavigation<NavigationProp<StackParamList & TabParamList>>();
   return useMemo(
     () => ({
-      invoice: (id, number) => navigation.navigate('InvoiceDetail', { id, number }),
-      expense: (id) => navigation.navigate('ExpenseDetail', { id }),
+      invoice: (id, number) => {
+        dropOutdatedDetail('invoice', id);
+        navigation.navigate('InvoiceDetail', { id, number });
+      },
+      expense: (id) => {
+        dropOutdatedDetail('expense', id);
+        navigation.navigate('ExpenseDetail', { id });
+      },
       list: (list) => {
         clearListFilters(list);
         if (onlineManager.isOnline()) void queryClient.invalidateQueries({ queryKey: [list] });

@@ -88,6 +88,7 @@ export const ar: { [Key in keyof typeof en]: (typeof en)[Key] extends string ? s
   totalExpenses: 'إجمالي المصروفات',
   recentInvoices: 'أحدث الفواتير',
 
+  search: 'بحث',
   searchInvoices: 'رقم الفاتورة أو اسم العميل',
   clearSearch: 'مسح البحث',
   status: 'الحالة',

@@ -73,6 +73,7 @@ export const en = {
   totalExpenses: 'Total expenses',
   recentInvoices: 'Recent invoices',
 
+  search: 'Search',
   searchInvoices: 'Invoice number or customer',
   clearSearch: 'Clear search',
   status: 'Status',

@@ -23,7 +23,8 @@ function watchForeground(): void {
         syncToday();
         void resumeSession();
       }
-      setFocused(state === 'active');
+      // After the screens have moved to the new day, or they would ask for the old one first.
+      setTimeout(() => setFocused(state === 'active'));
     });
     return () => subscription.remove();
   });

@@ -28,7 +28,11 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[TYPE[variant], { color: palette[color], textAlign, writingDirection: direction }, style]}
+      style={[
+        TYPE[variant],
+        { color: palette[color], textAlign, writingDirection: direction, maxWidth: '100%' },
+        style,
+      ]}
     />
   );
 }
@@ -48,12 +52,5 @@ export function Figure({ variant = 'body', width, style, ...props }: FigureProps
     fontSize: Math.min(fontSize * window.fontScale, largest),
     lineHeight: lineHeight * window.fontScale,
   };
-  return (
-    <AppText
-      {...props}
-      variant={variant}
-      allowFontScaling={false}
-      style={[size, { maxWidth: '100%' }, style]}
-    />
-  );
+  return <AppText {...props} variant={variant} allowFontScaling={false} style={[size, style]} />;
 }

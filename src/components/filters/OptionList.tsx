@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslate } from '../../hooks/useLocale';
@@ -25,6 +26,7 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
   const t = useTranslate();
   const { palette, dark } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const surface = useDialogSurface();
 
   function choose(chosen: Value): void {
@@ -32,55 +34,58 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
     onChoose(chosen);
   }
 
+  // Through a portal: inside another list's header, a browser would not let this one scroll.
   return (
-    <DropDownPicker
-      open
-      listMode="MODAL"
-      items={options}
-      value={value}
-      setOpen={onClose}
-      setValue={() => {}}
-      // A pill stands in for the picker's own button, and its close button is stretched into the scrim.
-      style={styles.hidden}
-      containerStyle={styles.outOfFlow}
-      searchContainerStyle={styles.scrim}
-      closeIconContainerStyle={styles.scrim}
-      CloseIconComponent={() => <View role="img" aria-label={t('close')} />}
-      modalContentContainerStyle={[styles.page, { backgroundColor: palette.scrim }]}
-      modalProps={{
-        'aria-label': title,
-        transparent: true,
-        presentationStyle: 'overFullScreen',
-        statusBarTranslucent: true,
-        navigationBarTranslucent: true,
-      }}
-      flatListProps={{
-        style: [surface, styles.list, { marginTop: top + SPACE.lg, marginBottom: bottom + SPACE.lg }],
-        role: 'radiogroup',
-        'aria-label': title,
-        indicatorStyle: dark ? 'white' : 'black',
-        initialNumToRender: 20,
-        ListHeaderComponent: <DialogTitle>{title}</DialogTitle>,
-        ListFooterComponent: (
-          <>
-            <View style={styles.notice}>{notice}</View>
-            <DialogActions>
-              <Button kind="plain" label={t('cancel')} onPress={onClose} />
-            </DialogActions>
-          </>
-        ),
-      }}
-      renderListItem={({ item }) => {
-        const option = item as Choice<Value>;
-        return <RadioRow {...option} checked={option.value === value} onPress={() => choose(option.value)} />;
-      }}
-    />
+    <Portal>
+      <DropDownPicker
+        open
+        listMode="MODAL"
+        items={options}
+        value={value}
+        setOpen={onClose}
+        setValue={() => {}}
+        // A pill stands in for the picker's own button, and its close button is stretched into the scrim.
+        props={{ style: styles.hidden }}
+        searchContainerStyle={styles.scrim}
+        closeIconContainerStyle={styles.scrim}
+        CloseIconComponent={() => <View role="img" aria-label={t('close')} />}
+        modalContentContainerStyle={[styles.page, { backgroundColor: palette.scrim }]}
+        modalProps={{
+          'aria-label': title,
+          transparent: true,
+          presentationStyle: 'overFullScreen',
+          statusBarTranslucent: true,
+          navigationBarTranslucent: true,
+        }}
+        flatListProps={{
+          style: [surface, styles.list, { maxHeight: height - top - bottom - SPACE.xxl }],
+          role: 'radiogroup',
+          'aria-label': title,
+          indicatorStyle: dark ? 'white' : 'black',
+          initialNumToRender: 20,
+          ListHeaderComponent: <DialogTitle>{title}</DialogTitle>,
+          ListFooterComponent: (
+            <>
+              <View style={styles.notice}>{notice}</View>
+              <DialogActions>
+                <Button kind="plain" label={t('cancel')} onPress={onClose} />
+              </DialogActions>
+            </>
+          ),
+        }}
+        renderListItem={({ item }) => {
+          const option = item as Choice<Value>;
+          return (
+            <RadioRow {...option} checked={option.value === value} onPress={() => choose(option.value)} />
+          );
+        }}
+      />
+    </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  outOfFlow: { position: 'absolute', width: 0 },
   scrim: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, marginStart: 0, borderBottomWidth: 0 },
   page: { flex: 1, justifyContent: 'center' },
   list: { flexGrow: 0, width: '90%' },
