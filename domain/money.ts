@@ -22,9 +22,11 @@ export function parseExact(text: string): Exact | null {
   const match = DECIMAL.exec(text);
   if (!match) return null;
   const [, sign, whole, fraction = '', exponent = '0'] = match;
-  const digits = BigInt(`${sign}${whole}${fraction}`);
+  const digits = `${sign}${whole}${fraction}`;
   const shift = PLACES + Number(exponent) - fraction.length;
-  return shift >= 0 ? digits * 10n ** BigInt(shift) : divideRounding(digits, 10n ** BigInt(-shift));
+  return shift >= 0
+    ? BigInt(digits + '0'.repeat(shift))
+    : divideRounding(BigInt(digits), 10n ** BigInt(-shift));
 }
 
 export function sumExact(values: readonly Exact[]): Exact {

@@ -75,8 +75,8 @@ export function statement<Args extends object, Row>(
   return (db, args) => {
     const { compiled, parameters } = prepare(db, args as Bindings);
     const values = parameters.map((value) => (value instanceof Slot ? value.read(args as Bindings) : value));
-    if (compiled.reader) return compiled.all(values) as Row[];
-    compiled.run(values);
+    if (compiled.reader) return compiled.all(...values) as Row[];
+    compiled.run(...values);
     return [];
   };
 }

@@ -18,12 +18,6 @@ interface StoreRecord {
   at: Whole;
 }
 
-interface InvoiceLine {
-  tin: string;
-  invoice_id: string;
-  position: Whole;
-}
-
 export interface CashColumns extends StoreRecord {
   amount: Exact;
   method: string;
@@ -67,18 +61,10 @@ export interface Tables {
     has_returns: Whole;
     /** The folded number and customer, on two lines. */
     search: string;
+    /** As invoiceLines.ts packs them. */
+    items: string;
+    returns: string;
   };
-  invoice_items: InvoiceLine & {
-    name: string;
-    qty: Exact;
-    unit_price: Exact;
-    discount: Exact;
-    tax_rate: Exact;
-    tax_amount: Exact;
-    line_total: Exact;
-    unit_cost: Exact | null;
-  };
-  invoice_returns: InvoiceLine & { item_name: string; qty: Exact; amount: Exact; at: Whole };
   payments: CashColumns & { invoice_id: string; invoice_number: string };
   expenses: CashColumns & {
     type: string;

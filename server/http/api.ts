@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { Gate } from '../auth/Gate';
 import { openRecords, openTokens } from '../database/open';
@@ -9,8 +9,17 @@ import { addAuthRoutes } from './authRoutes';
 import { addDataRoutes } from './dataRoutes';
 import { sendError } from './sendError';
 
+interface ApiOptions {
+  now?: () => number;
+  /** For a plugin that must see each route as it is added. */
+  beforeRoutes?: (app: FastifyInstance) => void;
+}
+
 /** The HTTP API on a database. */
-export function createApi(databasePath: string, now: () => number = Date.now): FastifyInstance {
+export function createApi(
+  databasePath: string,
+  { now = Date.now, beforeRoutes }: ApiOptions = {},
+): FastifyInstance {
   const records = openRecords(databasePath);
   const tokens = openTokens(databasePath);
   const gate = new Gate(records, tokens, now);
@@ -23,7 +32,11 @@ export function createApi(databasePath: string, now: () => number = Date.now): F
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Each reply passes through its schema, so a field that is not declared there cannot leave the server.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (reply) => JSON.stringify(compiled.parse(reply));
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>
     sendError(new Refusal('not_found', 'No such route.'), request, reply),
@@ -46,6 +59,7 @@ export function createApi(databasePath: string, now: () => number = Date.now): F
     strictTransportSecurity: false,
   });
 
+  beforeRoutes?.(app);
   app.register(async (api) => {
     api.addHook('onRequest', (_request, reply, done) => {
       reply.header('cache-control', 'no-store');

@@ -5,6 +5,8 @@ import { type StoreFile, storeFileSchema } from './storeFile';
 const SHOWN_FAULTS = 10;
 const SHOWN_CHARACTERS = 60;
 
+const compiledSchema = z.compile(storeFileSchema, { strict: true });
+
 /** A value from the file, safe to print: escaped, and cut short. */
 export function quoted(value: unknown): string {
   const text = JSON.stringify(value);
@@ -57,7 +59,7 @@ function faultListing<Cause>(causes: Cause[], write: (cause: Cause) => string): 
 
 /** Checks all that can be judged without the database, and names the place and cause of each fault. */
 export function checkStoreFile(json: unknown): StoreFile {
-  const result = storeFileSchema.safeParse(json);
+  const result = compiledSchema.safeParse(json);
   if (!result.success) throw faultListing(result.error.issues, (issue) => describe(issue, json));
   const repeats = repeatedIds(result.data);
   if (repeats.length > 0) throw faultListing(repeats, String);

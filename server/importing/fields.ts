@@ -27,10 +27,18 @@ function refuse(context: z.RefinementCtx, message: string): never {
 
 const writtenDecimal = z.union([z.string(), z.number()], 'is not a decimal');
 
+// A shop's prices, rates and quantities come up again and again.
+const KNOWN_DECIMALS = 20_000;
+const knownDecimals = new Map<string | number, Exact>();
+
 function readDecimal(value: string | number, context: z.RefinementCtx): Exact {
+  const known = knownDecimals.get(value);
+  if (known !== undefined) return known;
   const exact = parseExact(String(value).trim());
   if (exact === null) return refuse(context, 'is not a decimal');
-  return magnitude(exact) < AMOUNT_LIMIT ? exact : refuse(context, 'is not under ten trillion');
+  if (magnitude(exact) >= AMOUNT_LIMIT) return refuse(context, 'is not under ten trillion');
+  if (knownDecimals.size < KNOWN_DECIMALS) knownDecimals.set(value, exact);
+  return exact;
 }
 
 export const decimal = writtenDecimal.transform(readDecimal);

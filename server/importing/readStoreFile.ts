@@ -6,7 +6,8 @@ import type { StoreFile } from './storeFile';
 
 const MAX_MEGABYTES = 64;
 /** A longer number could lose digits as a JavaScript number, so it is kept as text. */
-const SAFE_DIGITS = 15;
+const SAFE_LENGTH = 15;
+const LONG_NUMBER = new RegExp(String.raw`[:,[]\s*-?\d[\d.]{${SAFE_LENGTH}}`);
 
 function readText(path: string): string {
   try {
@@ -19,9 +20,13 @@ function readText(path: string): string {
   }
 }
 
-function parseJson(text: string): unknown {
+/** Keeps every digit, and says where a fault is. */
+function parseCarefully(text: string): unknown {
   try {
-    return parse(text, null, (digits) => (digits.length > SAFE_DIGITS ? digits : Number(digits)));
+    return parse(text, null, {
+      parseNumber: (digits) => (digits.length > SAFE_LENGTH ? digits : Number(digits)),
+      onDuplicateKey: ({ newValue }) => newValue,
+    });
   } catch (error) {
     const cause = messageOf(error).replace(/at position (\d+)/, (_, position: string) => {
       const lines = text.slice(0, Number(position)).split('\n');
@@ -29,6 +34,16 @@ function parseJson(text: string): unknown {
     });
     throw new Fault(`is not valid JSON: ${JSON.stringify(cause).slice(1, -1)}`);
   }
+}
+
+/** JSON.parse is several times as fast, and reads a sound file with no long number the same. */
+function parseJson(text: string): unknown {
+  try {
+    if (!LONG_NUMBER.test(text)) return JSON.parse(text);
+  } catch {
+    // Its messages do not always give the place, and can quote a password.
+  }
+  return parseCarefully(text);
 }
 
 export function readStoreFile(path: string): StoreFile {

@@ -2,6 +2,7 @@ import type { Insertable } from 'kysely';
 import { balanceOf } from '../../domain/balance';
 import { AMOUNT_LIMIT, type Exact, magnitude, sumExact } from '../../domain/money';
 import { foldForSearch } from '../../domain/text';
+import { packItems, packReturns } from '../database/invoiceLines';
 import { queries, statement } from '../database/statement';
 import type { Tables } from '../database/tables';
 import { codeOf, Fault } from '../Fault';
@@ -16,24 +17,17 @@ interface RecordKey {
   id: string;
 }
 
-interface LineKey {
-  tin: string;
-  invoice_id: string;
-}
-
-const deleteInvoice = statement((key: RecordKey) =>
+// Most invoices in a file are new, and a select finds that out faster than a delete.
+const selectInvoice = statement((key: RecordKey) =>
   queries
-    .deleteFrom('invoices')
-    .where((eb) => eb.and(key))
-    .returning(['at', 'total as amount']),
+    .selectFrom('invoices')
+    .select(['at', 'total as amount'])
+    .where((eb) => eb.and(key)),
 );
-const deleteItems = statement((key: LineKey) =>
-  queries.deleteFrom('invoice_items').where((eb) => eb.and(key)),
+const deleteInvoice = statement((key: RecordKey) =>
+  queries.deleteFrom('invoices').where((eb) => eb.and(key)),
 );
-const deleteReturns = statement((key: LineKey) =>
-  queries.deleteFrom('invoice_returns').where((eb) => eb.and(key)),
-);
-const deletePayments = statement((key: LineKey) =>
+const deletePayments = statement((key: { tin: string; invoice_id: string }) =>
   queries
     .deleteFrom('payments')
     .where((eb) => eb.and(key))
@@ -42,12 +36,6 @@ const deletePayments = statement((key: LineKey) =>
 
 const insertInvoice = statement((row: Insertable<Tables['invoices']>) =>
   queries.insertInto('invoices').values(row),
-);
-const insertItem = statement((row: Insertable<Tables['invoice_items']>) =>
-  queries.insertInto('invoice_items').values(row),
-);
-const insertReturn = statement((row: Insertable<Tables['invoice_returns']>) =>
-  queries.insertInto('invoice_returns').values(row),
 );
 const insertPayment = statement((row: Insertable<Tables['payments']>) =>
   queries.insertInto('payments').values(row),
@@ -62,13 +50,12 @@ const selectPaymentOwner = statement((key: RecordKey) =>
 
 /** Removes an invoice with its items, returns and payments, and tells whether there was one. */
 export function removeInvoice({ db, tin, totals, options }: ImportContext, id: string): boolean {
-  const [removed] = deleteInvoice(db, { tin, id });
+  const [removed] = selectInvoice(db, { tin, id });
   if (!removed) return false;
+  deleteInvoice(db, { tin, id });
   totals.count('invoices', removed, -1n);
-  const lines = { tin, invoice_id: id };
-  deleteItems(db, lines);
-  deleteReturns(db, lines);
-  for (const payment of deletePayments(db, lines)) {
+
+  for (const payment of deletePayments(db, { tin, invoice_id: id })) {
     totals.count('payments', payment, -1n);
     options.touch('payments', payment);
   }
@@ -82,7 +69,7 @@ function sumOf(invoice: FileInvoice, list: 'returns' | 'payments', index: number
   return sum;
 }
 
-function writeHeader({ db, tin, clock, totals }: ImportContext, invoice: FileInvoice, index: number): void {
+function writeInvoice({ db, tin, clock, totals }: ImportContext, invoice: FileInvoice, index: number): void {
   const at = instantOf(invoice.date, clock);
   const returned = sumOf(invoice, 'returns', index);
   const paid = sumOf(invoice, 'payments', index);
@@ -102,37 +89,10 @@ function writeHeader({ db, tin, clock, totals }: ImportContext, invoice: FileInv
     has_returns: Number(invoice.returns.length > 0),
     // No folded term holds a line break, so a match cannot span the two.
     search: `${foldForSearch(invoice.number)}\n${foldForSearch(invoice.customerName ?? '')}`,
+    items: packItems(invoice.items),
+    returns: packReturns(invoice.returns.map((line) => ({ ...line, at: instantOf(line.date, clock) }))),
   });
   totals.count('invoices', { at, amount: invoice.total }, 1n);
-}
-
-function writeLines({ db, tin, clock }: ImportContext, { id, items, returns }: FileInvoice): void {
-  items.forEach((item, position) =>
-    insertItem(db, {
-      tin,
-      invoice_id: id,
-      position,
-      name: item.name,
-      qty: item.qty,
-      unit_price: item.unitPrice,
-      discount: item.discount,
-      tax_rate: item.taxRate,
-      tax_amount: item.taxAmount,
-      line_total: item.lineTotal,
-      unit_cost: item.unitCost,
-    }),
-  );
-  returns.forEach(({ itemName, qty, amount, date }, position) =>
-    insertReturn(db, {
-      tin,
-      invoice_id: id,
-      position,
-      item_name: itemName,
-      qty,
-      amount,
-      at: instantOf(date, clock),
-    }),
-  );
 }
 
 function writePayments(context: ImportContext, invoice: FileInvoice, index: number): void {
@@ -164,8 +124,7 @@ export function writeInvoices(
   // All the old versions go first, so that a payment can move between two of them.
   for (const { id } of invoices) removeInvoice(context, id);
   invoices.forEach((invoice, index) => {
-    writeHeader(context, invoice, index);
-    writeLines(context, invoice);
+    writeInvoice(context, invoice, index);
     writePayments(context, invoice, index);
     onWritten(index + 1);
   });

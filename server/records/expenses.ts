@@ -12,12 +12,16 @@ import {
   presentCashMovement,
   withinCashWindow,
 } from './cashMovements';
-import { readPage } from './paging';
+import { readPage, rowLimit } from './paging';
 
 const expenses = queries.selectFrom('expenses').select([...CASH_COLUMNS, 'type', 'tax', 'reference', 'note']);
 
 const selectPage = statement((window: CashWindow) =>
-  expenses.where(withinCashWindow(window)).orderBy('at', 'desc').orderBy('id', 'desc').limit(window.rows),
+  expenses
+    .where(withinCashWindow(window))
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rowLimit(window)),
 );
 
 const selectOne = statement(({ tin, id }: { tin: string; id: string }) =>

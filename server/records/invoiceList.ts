@@ -8,7 +8,7 @@ import { foldForSearch } from '../../domain/text';
 import type { Account } from '../auth/accounts';
 import { queries, statement } from '../database/statement';
 import type { Bound, Tables } from '../database/tables';
-import { readPage, type Window, within } from './paging';
+import { readPage, rowLimit, type Window, within } from './paging';
 
 export const SUMMARY_COLUMNS = [
   'id',
@@ -23,14 +23,15 @@ export const SUMMARY_COLUMNS = [
 type SummaryRow = Pick<Selectable<Tables['invoices']>, (typeof SUMMARY_COLUMNS)[number]>;
 
 interface Filters {
-  pattern?: string;
+  term?: string;
   statuses?: readonly Status[];
   returns: Bound[];
 }
 
-const selectPage = statement(({ pattern, statuses, returns, ...window }: Window & Filters) => {
+const selectPage = statement(({ term, statuses, returns, ...window }: Window & Filters) => {
   let matching = queries.selectFrom('invoices').select(SUMMARY_COLUMNS).where(within(window));
-  if (pattern !== undefined) matching = matching.where(sql<SqlBool>`search like ${pattern} escape '!'`);
+  if (term !== undefined)
+    matching = matching.where(sql<SqlBool>`search like '%' || ${term} || '%' escape '!'`);
   // IN would sort every match. One arm for each pair keeps the index's order, and the arms are merged.
   const arms = statuses?.flatMap((status) =>
     returns.map((flag) => matching.where('status', '=', status).where('has_returns', '=', flag)),
@@ -39,13 +40,13 @@ const selectPage = statement(({ pattern, statuses, returns, ...window }: Window 
     .reduce((merged, arm) => merged.unionAll(arm))
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
-    .limit(window.rows);
+    .limit(rowLimit(window));
 });
 
 function filtersOf({ q, status, hasReturns }: InvoiceQuery): Filters {
   const term = foldForSearch(q ?? '');
   return {
-    pattern: term ? `%${term.replace(/[!%_]/g, '!$&')}%` : undefined,
+    term: term.replace(/[!%_]/g, '!$&') || undefined,
     statuses: status ?? (hasReturns === undefined ? undefined : STATUSES),
     returns: hasReturns === undefined ? [0n, 1n] : [BigInt(hasReturns)],
   };

@@ -24,6 +24,11 @@ export function within({ tin, since, beforeAt, beforeId }: Window): Expression<S
   return sql`tin = ${tin} and at >= ${since} and (at, id) < (${beforeAt}, ${beforeId})`;
 }
 
+/** SQLite prepares a statement anew on each run if its limit is a bare parameter. */
+export function rowLimit({ rows }: Window): Expression<number> {
+  return sql`${rows} + 0`;
+}
+
 /** A cursor is only a position. Its scope is there to catch a mix-up; the store always comes from the token. */
 function readCursor(cursor: string, scope: string): Position {
   try {

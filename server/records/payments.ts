@@ -10,12 +10,16 @@ import {
   presentCashMovement,
   withinCashWindow,
 } from './cashMovements';
-import { readPage } from './paging';
+import { readPage, rowLimit } from './paging';
 
 const payments = queries.selectFrom('payments').select([...CASH_COLUMNS, 'invoice_id', 'invoice_number']);
 
 const selectPage = statement((window: CashWindow) =>
-  payments.where(withinCashWindow(window)).orderBy('at', 'desc').orderBy('id', 'desc').limit(window.rows),
+  payments
+    .where(withinCashWindow(window))
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rowLimit(window)),
 );
 
 const selectOfInvoice = statement(({ tin, invoiceId }: { tin: string; invoiceId: string }) =>

@@ -9,7 +9,7 @@ import { NOW, PASSWORD } from './stores';
 export async function startApi(...stores) {
   const scratch = installation();
   const clock = { now: Date.parse(NOW) };
-  const app = createApi(scratch.database, () => clock.now);
+  const app = createApi(scratch.database, { now: () => clock.now });
   const address = await app.listen({ host: '127.0.0.1', port: 0 });
   const db = openRecords(scratch.database);
   const load = (file) => importStore(db, checkStoreFile(file));
