@@ -41,13 +41,15 @@ interface FigureProps extends AppTextProps {
   children: string;
   /** The room that it has; a card's by default. */
   width?: number;
+  /** Figures that stand beside it, and so share its size. */
+  peers?: string;
 }
 
 /** Text that holds amounts. Rather than break or clip one, it shrinks until the longest fits. */
-export function Figure({ variant = 'body', width, style, ...props }: FigureProps): ReactElement {
+export function Figure({ variant = 'body', width, peers, style, ...props }: FigureProps): ReactElement {
   const window = useWindowDimensions();
   const { fontSize, lineHeight } = TYPE[variant];
-  const largest = largestFittingSize(props.children, width ?? cardContentWidth(window.width));
+  const largest = largestFittingSize(peers ?? props.children, width ?? cardContentWidth(window.width));
   const size = {
     fontSize: Math.min(fontSize * window.fontScale, largest),
     lineHeight: lineHeight * window.fontScale,

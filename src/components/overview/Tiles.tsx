@@ -25,7 +25,14 @@ const LEAST_FIGURE_SIZE = 17;
 const LARGEST_PAIRED_TEXT_SCALE = 1.3;
 
 /** `figure` is undefined while it loads, and null where it is withheld. */
-function TileFigure({ figure, width }: { figure: string | null | undefined; width: number }): ReactElement {
+function TileFigure({
+  figure,
+  ...fit
+}: {
+  figure?: string | null;
+  width: number;
+  peers: string;
+}): ReactElement {
   if (figure === undefined) {
     return (
       <Skeleton>
@@ -44,7 +51,7 @@ function TileFigure({ figure, width }: { figure: string | null | undefined; widt
     );
   }
   return (
-    <Figure variant="figure" color="primary" width={width}>
+    <Figure variant="figure" color="primary" {...fit}>
       {figure}
     </Figure>
   );
@@ -61,10 +68,9 @@ export function Tiles({ summary }: { summary: Summary | undefined }): ReactEleme
     const value = summary?.[tile.field];
     return { ...tile, figure: typeof value === 'number' ? formats[tile.format](value) : value };
   });
-  const fitsHalf = (figure: string): boolean =>
-    largestFittingSize(figure, halfCardContentWidth(width)) >= LEAST_FIGURE_SIZE * scale;
-  const paired =
-    scale <= LARGEST_PAIRED_TEXT_SCALE && tiles.every(({ figure }) => !figure || fitsHalf(figure));
+  const peers = tiles.map(({ figure }) => figure).join(' ');
+  const fitsHalf = largestFittingSize(peers, halfCardContentWidth(width)) >= LEAST_FIGURE_SIZE * scale;
+  const paired = scale <= LARGEST_PAIRED_TEXT_SCALE && fitsHalf;
 
   return (
     <View style={styles.grid}>
@@ -81,7 +87,11 @@ export function Tiles({ summary }: { summary: Summary | undefined }): ReactEleme
               {t(field)}
             </AppText>
           </View>
-          <TileFigure figure={figure} width={(paired ? halfCardContentWidth : cardContentWidth)(width)} />
+          <TileFigure
+            figure={figure}
+            peers={peers}
+            width={(paired ? halfCardContentWidth : cardContentWidth)(width)}
+          />
         </Card>
       ))}
     </View>
