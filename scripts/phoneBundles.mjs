@@ -8,9 +8,11 @@ const MOST_BYTES = 4_500_000;
 /** Two weights of the typeface, and the icons. */
 const FONTS = 3;
 
-// The address is only written into the bundles; nothing calls it.
+/** Only written into the bundles; nothing calls it. */
+const ADDRESS = 'https://shop.example';
+
 run(`npx expo export --platform android --platform ios --output-dir ${FOLDER}`, {
-  EXPO_PUBLIC_API_URL: 'https://shop.example',
+  EXPO_PUBLIC_API_URL: ADDRESS,
 });
 
 /** @type {{ fileMetadata: Record<string, { bundle: string, assets: { ext: string }[] }> }} */
@@ -25,5 +27,6 @@ for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
     FONTS,
     `The ${platform} bundle has unused fonts`,
   );
+  assert.ok(code.includes(ADDRESS), `The ${platform} bundle lacks the server's address`);
   assert.ok(!code.includes('FakeServer'), `The ${platform} bundle has the tests' fake in it`);
 }

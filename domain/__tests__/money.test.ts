@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { balanceOf } from '../balance';
 import { AMOUNT_LIMIT, parseExact, sumExact, toAmount, toMeasure } from '../money';
 import { decimalText, holds, shown } from './properties';

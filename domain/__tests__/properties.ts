@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Seeded, so that a failure comes back on the next run. */
 export const holds = (property, numRuns = 300) => fc.assert(property, { seed: 20270106, numRuns });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decimalText, holds, shown } from '../../domain/__tests__/properties';
 import { startApi } from './support/inProcess';
 import { expense, invoice, payment, storeFile, user } from './support/stores';

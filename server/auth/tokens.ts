@@ -1,9 +1,8 @@
 import { hash as digest, randomBytes, randomUUID } from 'node:crypto';
 import type { Database } from 'better-sqlite3';
-import type { Insertable } from 'kysely';
 import { DAY_MS, MINUTE_MS } from '../../domain/period';
-import { queries, statement } from '../database/statement';
-import type { Bound, Tables } from '../database/tables';
+import { insertion, queries, statement } from '../database/statement';
+import type { Bound } from '../database/tables';
 import { Refusal } from '../Refusal';
 import type { Holder } from './accounts';
 
@@ -24,9 +23,7 @@ export interface KnownToken {
   readsUntil: number;
 }
 
-const insertToken = statement((row: Insertable<Tables['tokens']>) =>
-  queries.insertInto('tokens').values(row),
-);
+const insertToken = insertion('tokens');
 
 const selectToken = statement(({ hash }: { hash: string }) =>
   queries

@@ -1,6 +1,8 @@
 import type { Database, Statement } from 'better-sqlite3';
 import {
   type Compilable,
+  type Insertable,
+  type InsertObject,
   DummyDriver,
   Kysely,
   SqliteAdapter,
@@ -57,13 +59,14 @@ function slotsFor(args: Bindings): Bindings {
  */
 export function statement<Args extends object, Row>(
   build: (args: Args) => Compilable<Row>,
+  shapeOfArgs: (args: Bindings) => string = shapeOf,
 ): (db: Database, args: Args) => Row[] {
   const byDatabase = new WeakMap<Database, Map<string, Prepared>>();
 
   function prepare(db: Database, args: Bindings): Prepared {
     let shapes = byDatabase.get(db);
     if (!shapes) byDatabase.set(db, (shapes = new Map()));
-    const shape = shapeOf(args);
+    const shape = shapeOfArgs(args);
     let prepared = shapes.get(shape);
     if (!prepared) {
       const { sql, parameters } = build(slotsFor(args) as Args).compile();
@@ -79,4 +82,14 @@ export function statement<Args extends object, Row>(
     compiled.run(...values);
     return [];
   };
+}
+
+/** Inserts a whole row. Every row of a table has one shape, so none is worked out. */
+export function insertion<Table extends keyof Tables>(
+  table: Table,
+): (db: Database, row: Insertable<Tables[Table]>) => void {
+  return statement(
+    (row: Insertable<Tables[Table]>) => queries.insertInto(table).values(row as InsertObject<Tables, Table>),
+    () => '',
+  );
 }

@@ -1,8 +1,7 @@
 import type { Database } from 'better-sqlite3';
-import type { Insertable } from 'kysely';
 import type { LookupKind } from '../../domain/records';
-import { queries, statement } from '../database/statement';
-import type { CashList, Tables } from '../database/tables';
+import { insertion, queries, statement } from '../database/statement';
+import type { CashList } from '../database/tables';
 
 const COLUMNS = {
   method: { key: 'method_key', label: 'method' },
@@ -43,9 +42,7 @@ const deleteOption = statement((key: { tin: string; kind: LookupKind; list: Cash
   queries.deleteFrom('lookups').where((eb) => eb.and(key)),
 );
 
-const insertOption = statement((row: Insertable<Tables['lookups']>) =>
-  queries.insertInto('lookups').values(row),
-);
+const insertOption = insertion('lookups');
 
 /** Notes which filter options an import touches, and afterwards brings just those up to date. */
 export class FilterOptions {

@@ -1,7 +1,5 @@
-import type { Insertable } from 'kysely';
 import { optionKey } from '../../domain/text';
-import { queries, statement } from '../database/statement';
-import type { Tables } from '../database/tables';
+import { insertion, queries, statement } from '../database/statement';
 import { cashColumns, COUNTED_COLUMNS } from './cashColumns';
 import type { ImportContext } from './ImportContext';
 import type { StoreFile } from './storeFile';
@@ -13,9 +11,7 @@ const deleteExpense = statement((key: { tin: string; id: string }) =>
     .returning([...COUNTED_COLUMNS, 'type_key']),
 );
 
-const insertExpense = statement((row: Insertable<Tables['expenses']>) =>
-  queries.insertInto('expenses').values(row),
-);
+const insertExpense = insertion('expenses');
 
 /** Whether there was such an expense. */
 export function removeExpense({ db, tin, totals, options }: ImportContext, id: string): boolean {

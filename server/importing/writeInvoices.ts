@@ -1,10 +1,8 @@
-import type { Insertable } from 'kysely';
 import { balanceOf } from '../../domain/balance';
 import { AMOUNT_LIMIT, type Exact, magnitude, sumExact } from '../../domain/money';
 import { foldForSearch } from '../../domain/text';
 import { packItems, packReturns } from '../database/invoiceLines';
-import { queries, statement } from '../database/statement';
-import type { Tables } from '../database/tables';
+import { insertion, queries, statement } from '../database/statement';
 import { codeOf, Fault } from '../Fault';
 import { cashColumns, COUNTED_COLUMNS } from './cashColumns';
 import { quoted } from './checkStoreFile';
@@ -34,12 +32,8 @@ const deletePayments = statement((key: { tin: string; invoice_id: string }) =>
     .returning(COUNTED_COLUMNS),
 );
 
-const insertInvoice = statement((row: Insertable<Tables['invoices']>) =>
-  queries.insertInto('invoices').values(row),
-);
-const insertPayment = statement((row: Insertable<Tables['payments']>) =>
-  queries.insertInto('payments').values(row),
-);
+const insertInvoice = insertion('invoices');
+const insertPayment = insertion('payments');
 
 const selectPaymentOwner = statement((key: RecordKey) =>
   queries

@@ -1,6 +1,4 @@
-import type { Insertable } from 'kysely';
-import { queries, statement } from '../database/statement';
-import type { Tables } from '../database/tables';
+import { insertion, queries, statement } from '../database/statement';
 import { Fault } from '../Fault';
 import { quoted } from './checkStoreFile';
 import type { ImportContext } from './ImportContext';
@@ -10,9 +8,7 @@ const deleteStore = statement(({ tin }: { tin: string }) =>
   queries.deleteFrom('stores').where('tin', '=', tin).returning(['currency', 'time_zone']),
 );
 
-const insertStore = statement((row: Insertable<Tables['stores']>) =>
-  queries.insertInto('stores').values(row),
-);
+const insertStore = insertion('stores');
 
 const selectAnyRecord = statement(({ tin }: { tin: string }) =>
   queries

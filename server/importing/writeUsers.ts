@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hashSync, verifySync } from '@node-rs/argon2';
-import type { Insertable } from 'kysely';
-import { queries, statement } from '../database/statement';
+import { insertion, queries, statement } from '../database/statement';
 import type { Tables } from '../database/tables';
 import { Fault } from '../Fault';
 import { quoted } from './checkStoreFile';
@@ -24,7 +23,7 @@ const selectByEmail = statement((key: { tin: string; email: string }) =>
     .where((eb) => eb.and(key)),
 );
 
-const insertUser = statement((row: Insertable<Tables['users']>) => queries.insertInto('users').values(row));
+const insertUser = insertion('users');
 
 /** Whether there was such a user. */
 export function removeUser({ db, tin }: ImportContext, id: string): boolean {

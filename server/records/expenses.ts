@@ -12,16 +12,12 @@ import {
   presentCashMovement,
   withinCashWindow,
 } from './cashMovements';
-import { readPage, rowLimit } from './paging';
+import { inPageOrder, readPage } from './paging';
 
 const expenses = queries.selectFrom('expenses').select([...CASH_COLUMNS, 'type', 'tax', 'reference', 'note']);
 
 const selectPage = statement((window: CashWindow) =>
-  expenses
-    .where(withinCashWindow(window))
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(rowLimit(window)),
+  inPageOrder(expenses.where(withinCashWindow(window)), window),
 );
 
 const selectOne = statement(({ tin, id }: { tin: string; id: string }) =>

@@ -8,7 +8,7 @@ import { foldForSearch } from '../../domain/text';
 import type { Account } from '../auth/accounts';
 import { queries, statement } from '../database/statement';
 import type { Bound, Tables } from '../database/tables';
-import { readPage, rowLimit, type Window, within } from './paging';
+import { inPageOrder, readPage, type Window, within } from './paging';
 
 export const SUMMARY_COLUMNS = [
   'id',
@@ -36,11 +36,10 @@ const selectPage = statement(({ term, statuses, returns, ...window }: Window & F
   const arms = statuses?.flatMap((status) =>
     returns.map((flag) => matching.where('status', '=', status).where('has_returns', '=', flag)),
   );
-  return (arms ?? [matching])
-    .reduce((merged, arm) => merged.unionAll(arm))
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(rowLimit(window));
+  return inPageOrder(
+    (arms ?? [matching]).reduce((merged, arm) => merged.unionAll(arm)),
+    window,
+  );
 });
 
 function filtersOf({ q, status, hasReturns }: InvoiceQuery): Filters {

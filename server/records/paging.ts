@@ -1,10 +1,11 @@
-import { type Expression, type SqlBool, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import * as z from 'zod';
 import { dayNumber } from '../../domain/period';
 import type { ListName } from '../../domain/permissions';
 import type { ListQuery } from '../../domain/queries';
 import type { Page } from '../../domain/records';
 import type { Account } from '../auth/accounts';
+import type { Tables } from '../database/tables';
 import { Refusal } from '../Refusal';
 
 /** The stretch of a store's list that a page may draw on: from `since` up to, not including, a position. */
@@ -24,9 +25,15 @@ export function within({ tin, since, beforeAt, beforeId }: Window): Expression<S
   return sql`tin = ${tin} and at >= ${since} and (at, id) < (${beforeAt}, ${beforeId})`;
 }
 
-/** SQLite prepares a statement anew on each run if its limit is a bare parameter. */
-export function rowLimit({ rows }: Window): Expression<number> {
-  return sql`${rows} + 0`;
+export function inPageOrder<Query extends SelectQueryBuilder<Tables, ListName, object>>(
+  query: Query,
+  { rows }: Window,
+): Query {
+  // SQLite prepares a statement anew on each run if its limit is a bare parameter.
+  return query
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql<number>`${rows} + 0`) as Query;
 }
 
 /** A cursor is only a position. Its scope is there to catch a mix-up; the store always comes from the token. */
@@ -50,7 +57,7 @@ function windowOf({ tin, clock }: Account, scope: string, { from, to, cursor, li
   return { tin, since, beforeAt, beforeId, rows: limit + 1 };
 }
 
-/** One page of a list, newest first. `select` must order by `at`, then `id`, descending. */
+/** One page of a list, newest first. `select` must go through `inPageOrder`. */
 export function readPage<Row extends { at: bigint; id: string }, Item>(
   list: ListName,
   account: Account,

@@ -10,16 +10,12 @@ import {
   presentCashMovement,
   withinCashWindow,
 } from './cashMovements';
-import { readPage, rowLimit } from './paging';
+import { inPageOrder, readPage } from './paging';
 
 const payments = queries.selectFrom('payments').select([...CASH_COLUMNS, 'invoice_id', 'invoice_number']);
 
 const selectPage = statement((window: CashWindow) =>
-  payments
-    .where(withinCashWindow(window))
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(rowLimit(window)),
+  inPageOrder(payments.where(withinCashWindow(window)), window),
 );
 
 const selectOfInvoice = statement(({ tin, invoiceId }: { tin: string; invoiceId: string }) =>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decimalText, holds } from '../../../domain/__tests__/properties';
 import { westernDigits } from '../../../domain/text';
 import { ar } from '../../i18n/ar';
