@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BehindDialogs } from './src/components/layout/BehindDialogs';
 import { SystemChrome } from './src/components/layout/SystemChrome';
 import { useChosenTheme } from './src/hooks/useChosenTheme';
 import { useDirection } from './src/hooks/useLocale';
@@ -23,9 +24,9 @@ export function App(): ReactElement | null {
           <QueryClientProvider client={queryClient}>
             <PaperProvider theme={theme}>
               <SystemChrome />
-              <View id="page" style={{ flex: 1 }}>
+              <BehindDialogs>
                 <Root />
-              </View>
+              </BehindDialogs>
             </PaperProvider>
           </QueryClientProvider>
         </View>

@@ -11,7 +11,7 @@ const COLOR_LITERALS = [
   `TemplateElement[value.raw=${WRITTEN_COLOR}]`,
   // A named colour, such as 'red', in a style or on a native component. Our own take a role's name.
   `Property[key.name=/[cC]olor$/] > Literal.value`,
-  `JSXOpeningElement[name.name!=/^(AppText|Figure|Icon|Glyph|Entry)$/] > JSXAttribute[name.name=${COLOR_PROPERTY}] > Literal`,
+  `JSXOpeningElement[name.name!=/^(AppText|LiveText|Figure|Icon|Glyph|Entry)$/] > JSXAttribute[name.name=${COLOR_PROPERTY}] > Literal`,
 ].map((selector) => ({ selector, message: COLOR_MESSAGE }));
 
 /** Imports run down this list, never up. */

@@ -36,6 +36,10 @@
       [role='tab']:focus-visible {
         outline-offset: -2px;
       }
+      [role='dialog'] :focus-visible {
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px var(--raised);
+      }
       header :focus-visible,
       #welcome :focus-visible {
         outline-color: var(--onHeader);

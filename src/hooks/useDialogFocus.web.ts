@@ -9,7 +9,7 @@ export function useDialogFocus(onDismiss: () => void): Ref<View> {
   useEffect(() => {
     if (!(dialog instanceof HTMLElement)) return;
     const opener = document.activeElement;
-    const page = document.querySelector<HTMLElement>('#page');
+    const page = document.querySelector<HTMLElement>('#screens');
     const onKey = ({ key }: KeyboardEvent): void => {
       if (key === 'Escape') dismiss();
     };

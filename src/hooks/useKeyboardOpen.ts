@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+
+/** Only iOS tells beforehand, which lets the page move with the keyboard rather than after it. */
+const WHEN = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 export function useKeyboardOpen(): boolean {
   const [open, setOpen] = useState(false);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+      Keyboard.addListener(`keyboard${WHEN}Show`, () => setOpen(true)),
+      Keyboard.addListener(`keyboard${WHEN}Hide`, () => setOpen(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/basics/AppText';
 import { Icon } from '../components/basics/Icon';
 import { Touchable } from '../components/basics/Touchable';
@@ -18,6 +18,10 @@ const ICONS = {
   settings: 'cog',
 } as const;
 
+// VoiceOver has no trait for a tab: iOS's own bars are buttons in a tab bar.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 function Tab({
   name,
   chosen,
@@ -31,7 +35,8 @@ function Tab({
   const { palette } = useAppTheme();
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
+      testID="tab"
       aria-selected={chosen}
       onPress={onPress}
       accessibilityShowsLargeContentViewer
@@ -64,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const colors = { backgroundColor: palette.surface, borderTopColor: palette.outlineVariant };
   return (
     <View role="navigation" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={BAR_ROLE} style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../components/basics/Button';
-import { Banner } from '../components/feedback/Banner';
 import { CredentialFields } from '../components/signIn/CredentialFields';
 import { FormPage } from '../components/signIn/FormPage';
 import { Welcome } from '../components/signIn/Welcome';
@@ -14,12 +13,8 @@ export function SignIn(): ReactElement {
   return (
     <FormPage
       top={<Welcome />}
-      footer={
-        <>
-          {form.message && <Banner message={form.message} />}
-          <Button kind="filled" label={label} disabled={!form.canSubmit} onPress={form.submit} />
-        </>
-      }
+      error={form.message}
+      button={<Button kind="filled" label={label} disabled={!form.canSubmit} onPress={form.submit} />}
     >
       <CredentialFields form={form} />
     </FormPage>

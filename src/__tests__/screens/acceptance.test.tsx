@@ -13,7 +13,7 @@ test('acceptance 2: mobile access disabled', async () => {
   await app.start();
   await app.signIn('owner', '9012');
   expect(screen.getByText('Mobile access is not enabled for this store')).toBeVisible();
-  expect([screen.queryAllByRole('tab'), device.keychain]).toEqual([[], {}]);
+  expect([app.tabs(), device.keychain]).toEqual([[], {}]);
 });
 
 test('acceptance 3: overview totals', async () => {

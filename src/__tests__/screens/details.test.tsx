@@ -22,7 +22,7 @@ test('an invoice shows its items, returns, totals and payments, with the tabs st
       'Payments|Cash|$250.00|4 Feb, 16:30 · Sami',
     ].join('|'),
   );
-  expect(screen.getAllByRole('tab')).toHaveLength(5);
+  expect(app.tabs()).toHaveLength(5);
   await app.tap('Back');
   expect(app.rows()).toHaveLength(3);
 });
@@ -79,6 +79,7 @@ test('an expense shows all of its fields', async () => {
 test('Settings shows the account, and Log out can be called off', async () => {
   await app.startAs('manager', 'Settings');
   await app.tap('Log out');
+  expect(app.tabs()).toEqual([]);
   await app.tap('Cancel');
   expect(app.textsOf('fact')).toEqual([
     'Store|Corner Market',

@@ -57,7 +57,7 @@ test('a tile opens its list on the same period, with no other filter', async () 
   await app.openRow('INV-old');
   await app.openTab('Overview');
   await app.tap('Total invoiced: $450.00');
-  expect(screen.getByRole('tab', { name: 'Invoices' })).toBeSelected();
+  expect(app.tab('Invoices')).toBeSelected();
   expect(app.loadedIds()).toEqual(['1042', '1043', '1044']);
 });
 

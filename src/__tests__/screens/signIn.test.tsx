@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import * as app from '../support/app';
 import { device, server } from '../support/device';
 
@@ -24,7 +24,7 @@ test.each([
   await app.signIn();
   expect(screen.getByText(message)).toBeVisible();
   await app.tap('Sign in');
-  expect(screen.getAllByRole('tab')).toHaveLength(5);
+  expect(app.tabs()).toHaveLength(5);
 });
 
 test.each(['١٢٣٤', '۱۲۳۴'])('the TIN %s signs in to 1234', async (tin) => {
@@ -43,6 +43,16 @@ test('a password is sent as typed, and can be shown', async () => {
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(false);
 });
 
+test('a refusal is read out by the screen reader', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await app.signIn('owner', '1234', 'wrong');
+  const message = 'Wrong email or password';
+  expect(screen.getByText(message).props.accessibilityLiveRegion).toBe('polite');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.select({ ios: [[message]], android: [] }),
+  );
+});
+
 test('a half-typed field is not yet an error', async () => {
   await app.type('TIN', '12');
   expect(screen.queryByText(/must be exactly/)).toBeNull();
@@ -51,7 +61,9 @@ test('a half-typed field is not yet an error', async () => {
 
 test('the keyboard takes the place of the welcome, not of a field or the button', async () => {
   await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 300 } }),
+    DeviceEventEmitter.emit(Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' }), {
+      endCoordinates: { screenY: 400, height: 300 },
+    }),
   );
   expect(screen.queryByText('Store Companion')).toBeNull();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();

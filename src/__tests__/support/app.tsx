@@ -55,7 +55,15 @@ export async function press(role, name, scope = screen) {
 }
 
 export const tap = (name) => press('button', name);
-export const openTab = (name) => press('tab', name);
+
+export const tabs = () => screen.queryAllByTestId('tab');
+export const tab = (name) => tabs().find((candidate) => textOf(candidate) === name);
+
+export async function openTab(name) {
+  fireEvent.press(tab(name));
+  await wait();
+}
+
 export const choose = (name) => press('radio', name);
 
 export async function pick(filter, option) {
@@ -79,10 +87,10 @@ export async function signIn(who = 'owner', tin = '1234', password = PASSWORD) {
   await tap('Sign in');
 }
 
-export async function startAs(who = 'owner', tab = undefined) {
+export async function startAs(who = 'owner', firstTab = undefined) {
   await start();
   await signIn(who);
-  if (tab) await openTab(tab);
+  if (firstTab) await openTab(firstTab);
 }
 
 export async function logOut() {

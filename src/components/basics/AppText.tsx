@@ -50,9 +50,7 @@ export function Figure({ variant = 'body', width, peers, style, ...props }: Figu
   const window = useWindowDimensions();
   const { fontSize, lineHeight } = TYPE[variant];
   const largest = largestFittingSize(peers ?? props.children, width ?? cardContentWidth(window.width));
-  const size = {
-    fontSize: Math.min(fontSize * window.fontScale, largest),
-    lineHeight: lineHeight * window.fontScale,
-  };
+  const scale = Math.min(window.fontScale, largest / fontSize);
+  const size = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return <AppText {...props} variant={variant} allowFontScaling={false} style={[size, style]} />;
 }

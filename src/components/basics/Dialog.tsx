@@ -1,16 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
 import { useTranslate } from '../../hooks/useLocale';
 import { BORDER, RADIUS, SPACE } from '../../styles/layout';
 import { AppText } from './AppText';
 
-/** The card of a dialog or a picker. */
-export function useDialogSurface(): ViewStyle[] {
+const MAX_WIDTH = 360;
+
+/** The card of a dialog or a picker. Its limits are numbers, because on iOS Paper splits a style over two views. */
+export function useDialogSurface(margin: number = SPACE.lg): { surface: ViewStyle[]; maxHeight: number } {
   const { palette } = useAppTheme();
-  return [styles.surface, { backgroundColor: palette.raised, borderColor: palette.outlineVariant }];
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const width = Math.min(MAX_WIDTH, window.width - 2 * margin);
+  return {
+    surface: [
+      styles.surface,
+      { width, backgroundColor: palette.raised, borderColor: palette.outlineVariant },
+    ],
+    maxHeight: window.height - top - bottom - 2 * SPACE.sm,
+  };
 }
 
 export function DialogTitle({ children }: { children: string }): ReactElement {
@@ -29,14 +41,16 @@ interface DialogProps {
   title: string;
   onDismiss: () => void;
   children: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer: ReactNode;
   /** Runs nearly to the screen's edges on a small phone. */
   wide?: boolean;
 }
 
 /** Open for as long as it is mounted. */
-export function Dialog({ title, onDismiss, children, wide }: DialogProps): ReactElement {
+export function Dialog({ title, onDismiss, children, footer, wide }: DialogProps): ReactElement {
   const t = useTranslate();
-  const surface = useDialogSurface();
+  const { surface, maxHeight } = useDialogSurface(wide ? SPACE.xs : undefined);
   const holdFocus = useDialogFocus(onDismiss);
   return (
     <Portal>
@@ -44,14 +58,14 @@ export function Dialog({ title, onDismiss, children, wide }: DialogProps): React
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('close')}
-        style={{ paddingVertical: SPACE.lg, paddingHorizontal: wide ? SPACE.xs : SPACE.lg }}
         contentContainerStyle={surface}
       >
-        <View ref={holdFocus} role="dialog" aria-modal aria-label={title} style={styles.body}>
+        <View ref={holdFocus} role="dialog" aria-modal aria-label={title} style={{ maxHeight }}>
           <ScrollView>
             <DialogTitle>{title}</DialogTitle>
             {children}
           </ScrollView>
+          {footer}
         </View>
       </Modal>
     </Portal>
@@ -59,15 +73,7 @@ export function Dialog({ title, onDismiss, children, wide }: DialogProps): React
 }
 
 const styles = StyleSheet.create({
-  surface: {
-    width: '100%',
-    maxWidth: 360,
-    maxHeight: '100%',
-    alignSelf: 'center',
-    borderWidth: BORDER,
-    borderRadius: RADIUS.dialog,
-  },
-  body: { flexShrink: 1 },
+  surface: { alignSelf: 'center', borderWidth: BORDER, borderRadius: RADIUS.dialog },
   title: { padding: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
   actions: {
     flexDirection: 'row',

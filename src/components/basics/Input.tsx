@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { Platform, StyleSheet, type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  type TextInput as NativeInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDirection } from '../../hooks/useLocale';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/layout';
+import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '../../styles/layout';
 import { TYPE } from '../../styles/typography';
 import { Icon, type IconName } from './Icon';
 
@@ -35,6 +42,8 @@ export function Input({
 }: InputProps): ReactElement {
   const { palette, scheme } = useAppTheme();
   const direction = useDirection();
+  const [focused, setFocused] = useState(false);
+  const height = TYPE.body.lineHeight * useWindowDimensions().fontScale + SPACE.xl;
   return (
     <View>
       <TextInput
@@ -52,9 +61,21 @@ export function Input({
         selectionColor={Platform.OS === 'android' ? palette.primaryContainer : palette.primary}
         placeholderTextColor={palette.onSurfaceVariant}
         outlineColor={palette.outline}
-        outlineStyle={{ borderRadius: rounded ? RADIUS.pill : RADIUS.card }}
-        style={[styles.box, { backgroundColor: rounded ? palette.surfaceVariant : palette.surface }]}
+        // Left to Paper, an invalid box would look the same with and without the focus.
+        outlineStyle={{
+          borderRadius: rounded ? RADIUS.pill : RADIUS.card,
+          borderWidth: focused ? 2 * BORDER : BORDER,
+        }}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          props.onBlur?.(event);
+        }}
+        maxFontSizeMultiplier={0}
+        style={[styles.box, { height, backgroundColor: rounded ? palette.surfaceVariant : palette.surface }]}
         contentStyle={{
+          paddingTop: 0,
+          paddingBottom: 0,
           paddingStart: ICON_ROOM,
           paddingEnd: ICON_ROOM,
           textAlign: direction === 'rtl' ? 'right' : 'left',
@@ -73,7 +94,7 @@ export function Input({
 const ICON_ROOM = TOUCH_TARGET + SPACE.xs;
 
 const styles = StyleSheet.create({
-  box: { fontSize: TYPE.body.fontSize, height: TYPE.body.lineHeight + SPACE.xl },
+  box: { fontSize: TYPE.body.fontSize },
   side: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { start: SPACE.lg, pointerEvents: 'none' },
   action: { end: SPACE.xs },

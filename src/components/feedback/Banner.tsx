@@ -4,6 +4,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { RADIUS, SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Icon, type IconName } from '../basics/Icon';
+import { LiveText } from '../basics/LiveText';
 
 const TONES = {
   error: { fill: 'errorContainer', text: 'onErrorContainer' },
@@ -37,9 +38,9 @@ export function Banner({
     >
       <Icon name={icon} color={text} />
       <View style={styles.words}>
-        <AppText variant="label" color={text}>
+        <LiveText variant="label" color={text}>
           {message}
-        </AppText>
+        </LiveText>
         {detail && (
           <AppText variant="detail" color={text}>
             {detail}

@@ -5,6 +5,7 @@ import { SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Card } from '../basics/Card';
+import { LiveText } from '../basics/LiveText';
 import { SplitLine } from '../basics/SplitLine';
 
 /** `stale` says that older data is still on screen. */
@@ -15,9 +16,9 @@ export function RetryRow({ onRetry, stale }: { onRetry: () => void; stale?: bool
       <SplitLine
         start={
           <View accessible role="alert" aria-live="polite">
-            <AppText variant="strong" color="error">
+            <LiveText variant="strong" color="error">
               {t('loadFailed')}
-            </AppText>
+            </LiveText>
             {stale && (
               <AppText variant="detail" color="onSurfaceVariant">
                 {t('stale')}

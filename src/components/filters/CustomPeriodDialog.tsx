@@ -8,6 +8,7 @@ import { BORDER, RADIUS, SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Dialog, DialogActions } from '../basics/Dialog';
+import { LiveText } from '../basics/LiveText';
 import { Touchable } from '../basics/Touchable';
 import { MonthCalendar } from './MonthCalendar';
 
@@ -67,26 +68,27 @@ export function CustomPeriodDialog({ initial, onApply, onDismiss }: CustomPeriod
     setMonth(range[end]);
   }
 
+  const footer = (
+    <>
+      {' '}
+      <LiveText variant="detail" color={fault ? 'error' : 'onSurfaceVariant'} style={styles.verdict}>
+        {fault ? t(fault) : t('dayCount', { count: countDays(range) })}
+      </LiveText>
+      <DialogActions>
+        <Button kind="plain" label={t('cancel')} onPress={onDismiss} />
+        <Button kind="filled" label={t('apply')} disabled={fault !== null} onPress={() => onApply(range)} />
+      </DialogActions>
+    </>
+  );
+
   return (
-    <Dialog wide title={t('customPeriod')} onDismiss={onDismiss}>
+    <Dialog wide footer={footer} title={t('customPeriod')} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={t('period')} style={styles.ends}>
         {(['from', 'to'] as const).map((end) => (
           <EndBox key={end} end={end} day={range[end]} active={editing === end} onPress={() => edit(end)} />
         ))}
       </View>
       <MonthCalendar month={month} onMonthChange={setMonth} range={range} onPick={pick} />
-      <AppText
-        aria-live="polite"
-        variant="detail"
-        color={fault ? 'error' : 'onSurfaceVariant'}
-        style={styles.verdict}
-      >
-        {fault ? t(fault) : t('dayCount', { count: countDays(range) })}
-      </AppText>
-      <DialogActions>
-        <Button kind="plain" label={t('cancel')} onPress={onDismiss} />
-        <Button kind="filled" label={t('apply')} disabled={fault !== null} onPress={() => onApply(range)} />
-      </DialogActions>
     </Dialog>
   );
 }

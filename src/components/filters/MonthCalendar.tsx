@@ -13,7 +13,7 @@ import { Touchable } from '../basics/Touchable';
 
 const DAY_LOOKS = {
   end: { fill: 'primary', pressedFill: 'primaryPressed', text: 'onPrimary' },
-  between: { fill: undefined, pressedFill: undefined, text: 'onPrimaryContainer' },
+  between: { fill: undefined, pressedFill: 'primaryContainer', text: 'onPrimaryContainer' },
   outside: { fill: undefined, pressedFill: undefined, text: 'onSurface' },
 } as const;
 
@@ -77,7 +77,7 @@ export function MonthCalendar({ month, onMonthChange, range, onPick }: MonthCale
       <View style={styles.week}>
         <IconButton icon="chevron-double-left" label={t('previousYear')} onPress={turn(-12)} />
         <IconButton icon="chevron-left" label={t('previousMonth')} onPress={turn(-1)} />
-        <Figure aria-live="polite" variant="strong" centered width={MONTH_NAME_WIDTH} style={styles.cell}>
+        <Figure variant="strong" centered width={MONTH_NAME_WIDTH} style={styles.cell}>
           {formats.month(month)}
         </Figure>
         <IconButton icon="chevron-right" label={t('nextMonth')} onPress={turn(1)} />

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslate } from '../../hooks/useLocale';
 import { SPACE } from '../../styles/layout';
@@ -25,9 +24,7 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
   const { title, options, value, onChoose, onClose, notice } = props;
   const t = useTranslate();
   const { palette, dark } = useAppTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const surface = useDialogSurface();
+  const { surface, maxHeight } = useDialogSurface();
 
   function choose(chosen: Value): void {
     onClose();
@@ -58,7 +55,7 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
           navigationBarTranslucent: true,
         }}
         flatListProps={{
-          style: [surface, styles.list, { maxHeight: height - top - bottom - SPACE.xxl }],
+          style: [surface, styles.list, { maxHeight }],
           role: 'radiogroup',
           'aria-label': title,
           indicatorStyle: dark ? 'white' : 'black',
@@ -88,6 +85,6 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   scrim: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, marginStart: 0, borderBottomWidth: 0 },
   page: { flex: 1, justifyContent: 'center' },
-  list: { flexGrow: 0, width: '90%' },
+  list: { flexGrow: 0 },
   notice: { paddingHorizontal: SPACE.lg },
 });

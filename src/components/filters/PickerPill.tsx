@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { IconName } from '../basics/Icon';
 import { Pill } from './Pill';
 
@@ -22,7 +23,10 @@ export function PickerPill({ name, chosen, icon, children }: PickerPillProps): R
         active={chosen !== undefined}
         icon={icon}
         endIcon="chevron-down"
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
       />
       {open && children(() => setOpen(false))}
     </>

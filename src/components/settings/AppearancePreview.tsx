@@ -52,6 +52,11 @@ export function AppearancePreview({
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: RING, borderWidth: RING, borderRadius: RADIUS.card + RING },
-  frame: { height: HEIGHT, borderWidth: BORDER, borderRadius: RADIUS.card - RING, overflow: 'hidden' },
+  ring: { maxWidth: 1.6 * WIDTH, padding: RING, borderWidth: RING, borderRadius: RADIUS.card + RING },
+  frame: {
+    aspectRatio: WIDTH / HEIGHT,
+    borderWidth: BORDER,
+    borderRadius: RADIUS.card - RING,
+    overflow: 'hidden',
+  },
 });

@@ -15,14 +15,19 @@ export function LogOutButton(): ReactElement {
     <View style={styles.place}>
       <Button kind="danger" icon="logout" label={t('logOut')} onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog title={t('logOutQuestion')} onDismiss={dismiss}>
+        <Dialog
+          title={t('logOutQuestion')}
+          onDismiss={dismiss}
+          footer={
+            <DialogActions>
+              <Button kind="plain" label={t('cancel')} onPress={dismiss} />
+              <Button kind="danger" label={t('logOut')} onPress={() => logOut()} />
+            </DialogActions>
+          }
+        >
           <AppText color="onSurfaceVariant" style={styles.consequence}>
             {t('logOutConsequence')}
           </AppText>
-          <DialogActions>
-            <Button kind="plain" label={t('cancel')} onPress={dismiss} />
-            <Button kind="danger" label={t('logOut')} onPress={() => logOut()} />
-          </DialogActions>
         </Dialog>
       )}
     </View>

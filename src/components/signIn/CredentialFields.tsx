@@ -18,6 +18,7 @@ export function CredentialFields({ form: { fields, submit } }: { form: SignInFor
         hint={t('tinHint')}
         icon="storefront-outline"
         keyboardType="number-pad"
+        inputAccessoryViewButtonLabel={t('next')}
         autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Input, type InputProps } from '../basics/Input';
+import { LiveText } from '../basics/LiveText';
 
 interface FieldProps extends InputProps {
   hint?: string;
@@ -15,9 +16,9 @@ export function Field({ hint = ' ', error, ...input }: FieldProps): ReactElement
     <View style={styles.field}>
       <AppText variant="label">{input.name}</AppText>
       <Input {...input} leftToRight invalid={error !== undefined} />
-      <AppText aria-live="polite" variant="detail" color={error ? 'error' : 'onSurfaceVariant'}>
+      <LiveText announce={error !== undefined} variant="detail" color={error ? 'error' : 'onSurfaceVariant'}>
         {error ?? hint}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { PAGE_CONTENT, SPACE } from '../../styles/layout';
+import { Banner } from '../feedback/Banner';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { useScrollProps } from '../layout/useScrollProps';
 
@@ -11,14 +12,17 @@ interface FormPageProps {
   /** Steps aside while the keyboard is open, to leave the fields room. */
   top: ReactNode;
   children: ReactNode;
+  /** Shown under the fields, and scrolled into view. */
+  error: string | null;
   /** Follows the fields, and stays above the keyboard while they scroll. */
-  footer: ReactNode;
+  button: ReactNode;
 }
 
-export function FormPage({ top, children, footer }: FormPageProps): ReactElement {
+export function FormPage({ top, children, error, button }: FormPageProps): ReactElement {
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
   const typing = useKeyboardOpen();
+  const scroller = useRef<ScrollView>(null);
   return (
     // Android is drawn edge to edge and no longer resizes for the keyboard, so it needs the padding too.
     <KeyboardAvoidingView
@@ -29,15 +33,23 @@ export function FormPage({ top, children, footer }: FormPageProps): ReactElement
       <View style={{ height: insets.top, backgroundColor: palette.header }} />
       <ScrollView
         {...useScrollProps()}
+        ref={scroller}
         style={styles.scroller}
         contentContainerStyle={undefined}
         bounces={false}
       >
         {!typing && top}
         <OfflineBanner />
-        <View style={styles.fields}>{children}</View>
+        <View style={styles.fields}>
+          {children}
+          {error && (
+            <View onLayout={() => scroller.current?.scrollToEnd({ animated: false })}>
+              <Banner message={error} />
+            </View>
+          )}
+        </View>
       </ScrollView>
-      <View style={[styles.footer, !typing && { marginBottom: insets.bottom }]}>{footer}</View>
+      <View style={[styles.footer, !typing && { marginBottom: insets.bottom }]}>{button}</View>
     </KeyboardAvoidingView>
   );
 }
@@ -46,5 +58,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scroller: { flexGrow: 0 },
   fields: { ...PAGE_CONTENT, paddingBottom: 0 },
-  footer: { ...PAGE_CONTENT, gap: SPACE.sm, paddingTop: SPACE.sm },
+  footer: { ...PAGE_CONTENT, paddingTop: SPACE.sm },
 });

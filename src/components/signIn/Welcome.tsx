@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLanguage, useTranslate } from '../../hooks/useLocale';
+import { useTextScale } from '../../hooks/useTextScale';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { chooseLanguage } from '../../state/preferences';
 import { BORDER, PAGE_CONTENT, RADIUS, SPACE } from '../../styles/layout';
@@ -12,21 +13,26 @@ import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
 
 const LOGO_SIZE = 64;
+/** On a shorter screen, the fields need the room that the mark and the tagline would take. */
+const ROOMY_HEIGHT = 700;
 
 /** The top of Sign-in: the app's mark and name, and the switch to the other language. */
 export function Welcome(): ReactElement {
   const t = useTranslate();
   const { palette } = useAppTheme();
+  const roomy = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT;
   const other = useLanguage() === 'en' ? 'ar' : 'en';
   return (
     <View id="welcome" style={{ backgroundColor: palette.header }}>
-      <View style={styles.content}>
+      <View style={[PAGE_CONTENT, roomy && styles.roomy]}>
         <View style={styles.top}>
-          <View aria-hidden style={styles.logo}>
-            <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox={`0 0 ${LOGO_BOX} ${LOGO_BOX}`}>
-              <Path d={LOGO_PATH} fill={palette.onHeader} fillRule="evenodd" />
-            </Svg>
-          </View>
+          {roomy && (
+            <View aria-hidden style={styles.logo}>
+              <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox={`0 0 ${LOGO_BOX} ${LOGO_BOX}`}>
+                <Path d={LOGO_PATH} fill={palette.onHeader} fillRule="evenodd" />
+              </Svg>
+            </View>
+          )}
           <Touchable
             pressedFill="headerPressed"
             onPress={() => void chooseLanguage(other)}
@@ -38,26 +44,27 @@ export function Welcome(): ReactElement {
             </AppText>
           </Touchable>
         </View>
-        <Figure role="heading" aria-level={1} variant="display" color="onHeader">
+        <Figure role="heading" aria-level={1} variant={roomy ? 'display' : 'title'} color="onHeader">
           {t('appName')}
         </Figure>
-        <AppText color="onHeader">{t('tagline')}</AppText>
+        {roomy && <AppText color="onHeader">{t('tagline')}</AppText>}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...PAGE_CONTENT, paddingBottom: SPACE.xl },
+  roomy: { paddingBottom: SPACE.xl },
   top: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
+
     marginBottom: SPACE.sm,
   },
   // The mark's box has a margin of its own.
   logo: { marginStart: -SPACE.md, marginTop: SPACE.lg },
   language: {
+    marginStart: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** While a dialog is open, the screens under it are hidden from screen readers. */
+export const useDialogOpen = create<boolean>(() => false);
