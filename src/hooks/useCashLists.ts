@@ -2,6 +2,7 @@ import type { Expense, Lookup, LookupKind, Payment } from '../../domain/records'
 import type { CashRequest } from '../api/ApiClient';
 import { api } from '../state/api';
 import { useFilters } from '../state/filters';
+import { read } from '../state/read';
 import type { Remote } from './remote';
 import { type PagedList, usePagedList } from './usePagedList';
 import { usePeriod } from './usePeriod';
@@ -27,5 +28,7 @@ export function useIsFiltered(list: CashList): boolean {
 }
 
 export function useLookups(kind: LookupKind): Remote<Lookup[]> {
-  return useRemote(['lookups', kind], (caller) => api.lookups(caller, kind), { alwaysFresh: true });
+  return useRemote(['lookups', kind], (signal) => read((caller) => api.lookups(caller, kind), signal), {
+    alwaysFresh: true,
+  });
 }

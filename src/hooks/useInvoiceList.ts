@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 import type { InvoiceSummary } from '../../domain/records';
 import { api } from '../state/api';
@@ -12,8 +13,11 @@ export function useInvoiceList(): { list: PagedList<InvoiceSummary>; applied: In
   const filters = useFilters(({ invoices }) => invoices);
   const { range } = usePeriod();
   const typed = filters.search?.trim() ?? '';
-  const [settled] = useDebounce(typed, SEARCH_DELAY_MS);
+  const [settled, { flush }] = useDebounce(typed, SEARCH_DELAY_MS);
   // A cleared box applies at once.
+  useEffect(() => {
+    if (!typed) flush();
+  }, [typed, flush]);
   const search = (typed && settled) || undefined;
   const request = {
     ...(!filters.allDates && range),

@@ -1,16 +1,14 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ListName } from '../../domain/permissions';
 import { clearListFilters } from '../state/filters';
-import { dropOutdatedDetail } from '../state/listedRecords';
 import { queryClient } from '../state/queryClient';
 import type { StackParamList, TabParamList } from '../types/navigation';
 
 interface Open {
   invoice: (id: string, number: string) => void;
   expense: (id: string) => void;
-  /** A tile's list: the same period, no other filter, and no older than the tile, so that the two agree. */
+  /** A tile's list: the same period, no other filter, and loaded anew with the tiles, so that the two agree. */
   list: (list: ListName) => void;
 }
 
@@ -18,17 +16,13 @@ export function useOpen(): Open {
   const navigation = useNavigation<NavigationProp<StackParamList & TabParamList>>();
   return useMemo(
     () => ({
-      invoice: (id, number) => {
-        dropOutdatedDetail('invoice', id);
-        navigation.navigate('InvoiceDetail', { id, number });
-      },
-      expense: (id) => {
-        dropOutdatedDetail('expense', id);
-        navigation.navigate('ExpenseDetail', { id });
-      },
+      invoice: (id, number) => navigation.navigate('InvoiceDetail', { id, number }),
+      expense: (id) => navigation.navigate('ExpenseDetail', { id }),
       list: (list) => {
         clearListFilters(list);
-        if (onlineManager.isOnline()) void queryClient.invalidateQueries({ queryKey: [list] });
+        void queryClient.invalidateQueries({
+          predicate: ({ queryKey: [kind] }) => kind === list || kind === 'summary',
+        });
         navigation.navigate(list, { screen: 'Home', pop: true });
       },
     }),

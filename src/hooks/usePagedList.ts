@@ -1,10 +1,19 @@
-import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  hashKey,
+  type InfiniteData,
+  infiniteQueryOptions,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { LIST_PERMISSION, type ListName } from '../../domain/permissions';
 import { PAGE_SIZE } from '../../domain/queries';
 import type { Page } from '../../domain/records';
 import type { Caller, PageRequest } from '../api/ApiClient';
 import { renewQuietly } from '../state/auth';
+import { learningFromPage } from '../state/listedRecords';
+import { holds } from '../state/permissions';
+import { queryClient } from '../state/queryClient';
 import { read } from '../state/read';
 import { type Remote, remoteState } from './remote';
 import { useOnline } from './useOnline';
@@ -27,14 +36,18 @@ function distinctItems<Item extends { id: string }>(pages: Page<Item>[]): Item[]
   return [...new Map(pages.flatMap(({ items }) => items.map((item) => [item.id, item]))).values()];
 }
 
-/** Loading again in the background would cut a long list back to its first page under the reader's thumb. */
-function whileOnFirstPage(query: { state: { data?: { pages: unknown[] } } }): boolean {
-  return (query.state.data?.pages.length ?? 0) <= 1;
+/** A list that is left is next seen from its top, so its later pages would be reloaded for nothing. */
+function keepFirstPage(identity: string): void {
+  const query = queryClient.getQueryCache().get<unknown, Error, InfiniteData<unknown>>(identity);
+  const data = query?.state.data;
+  if (data)
+    query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } });
 }
 
-/** Any reload asks for the first page only, however many were loaded. */
-const FIRST_PAGE_ONLY = { pages: 1 };
-
+/**
+ * A list that loads page by page. On a return to the app or to the network, all its pages are reloaded
+ * in place, so the reader keeps their position and no old balance passes as current.
+ */
 export function usePagedList<Item extends { id: string }, Request extends PageRequest>(
   list: ListName,
   request: Request,
@@ -42,39 +55,44 @@ export function usePagedList<Item extends { id: string }, Request extends PageRe
 ): PagedList<Item> {
   const permitted = usePermission(LIST_PERMISSION[list]);
   const online = useOnline();
-  const query = useInfiniteQuery({
-    ...FIRST_PAGE_ONLY,
-    queryKey: [list, request],
-    queryFn: ({ pageParam, signal }) =>
-      read(
-        (caller) => fetchPage(caller, { ...request, limit: PAGE_SIZE, cursor: pageParam ?? undefined }),
-        signal,
-      ),
+  const queryKey: QueryKey = [list, request];
+  const options = infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => {
+      const page = { ...request, limit: PAGE_SIZE, cursor: pageParam ?? undefined };
+      const reply = read((caller) => fetchPage(caller, page), signal);
+      return learningFromPage(list, reply);
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: permitted,
-    refetchOnWindowFocus: whileOnFirstPage,
-    refetchOnReconnect: whileOnFirstPage,
   });
-  const { data: pages, fetchStatus, isFetchNextPageError, fetchNextPage } = query;
+  const query = useInfiniteQuery({ ...options, enabled: () => holds(LIST_PERMISSION[list]) });
+  const { data: pages, fetchStatus, isFetchNextPageError } = query;
   const data = useMemo(() => pages && distinctItems(pages.pages), [pages]);
+  const identity = hashKey(queryKey);
+  useEffect(() => () => keepFirstPage(identity), [identity]);
+
+  async function reloadFirstPage(): Promise<void> {
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    // A failure reaches the screen through the query's state.
+    await queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 }).catch(() => {});
+  }
 
   function nextPage(): Paging['next'] {
     if (!query.hasNextPage) return 'none';
     if (!online) return 'held';
     if (query.isFetchingNextPage) return 'loading';
-    if (isFetchNextPageError) return 'failed';
-    return fetchStatus === 'idle' ? 'ready' : 'held';
+    if (fetchStatus !== 'idle') return 'held';
+    return query.isError ? 'failed' : 'ready';
   }
 
+  // After a failed refresh the old pages come first, or a new page would make them look current.
+  const loadNext = (): void =>
+    void (query.isRefetchError ? query.refetch() : query.fetchNextPage({ cancelRefetch: false }));
   const error = isFetchNextPageError ? null : query.error;
   return {
     ...remoteState({ data, error, fetchStatus }, permitted, online),
-    reload: permitted ? () => query.refetch() : renewQuietly,
-    paging: {
-      identity: hashKey([request]),
-      next: nextPage(),
-      loadNext: () => void fetchNextPage({ cancelRefetch: false }),
-    },
+    reload: permitted ? reloadFirstPage : renewQuietly,
+    paging: { identity, next: nextPage(), loadNext },
   };
 }

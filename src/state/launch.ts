@@ -20,6 +20,8 @@ function watchForeground(): void {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
+        // iOS reports no change of network while the app is in the background.
+        void NetInfo.refresh();
         syncToday();
         void resumeSession();
       }

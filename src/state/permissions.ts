@@ -21,3 +21,9 @@ export function permissionsListener(): (permissions: Permission[]) => void {
     void queryClient.resetQueries();
   };
 }
+
+/** Whether someone is signed in, with the permission if one is needed. */
+export function holds(permission: Permission | undefined): boolean {
+  const { session } = useSession.getState();
+  return session !== null && (!permission || session.permissions.includes(permission));
+}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useOpen } from '../../hooks/useOpen';
 import * as app from '../support/app';
-import { server } from '../support/device';
+import { device, server } from '../support/device';
 
 // Every row calls this hook as it is drawn, so its calls count the drawing.
 jest.mock('../../hooks/useOpen', () => ({
@@ -64,6 +64,7 @@ test('a failed refresh keeps the rows, and says that they may be old', async () 
   await app.scrollTo(-1);
   server.failNext('invoices', 'server_error');
   await app.pullToRefresh();
+  await app.scrollTo(-1);
   expect(screen.getByText('What you see may be out of date.')).toBeVisible();
   expect(app.loadedIds()).toHaveLength(50);
 });
@@ -140,4 +141,50 @@ test('payments filter by issuer, show a refund as negative, and open their invoi
   await app.tap('Clear filters');
   await app.openRow('Refund · Cash|−$20.00');
   expect(screen.getByRole('heading', { name: '750-67-8428' })).toBeVisible();
+});
+
+test.each([
+  [
+    'the network',
+    async (pass) => {
+      await app.setOnline(false);
+      pass();
+      await app.setOnline(true);
+    },
+  ],
+  ['the app', app.goAway],
+])('a return to %s brings a long list up to date, and keeps its length', async (_, leaveAndReturn) => {
+  await openAllInvoices();
+  await app.scrollTo(-1);
+  await leaveAndReturn(() => {
+    server.store().invoices[0].payments = [];
+    jest.setSystemTime(Date.now() + 60_000);
+  });
+  expect([app.rows()[0], app.loadedIds().length]).toEqual([expect.stringContaining('$100.00 owed'), 50]);
+});
+
+test('a later page cut off by the network loads by itself afterwards', async () => {
+  await openAllInvoices();
+  await app.scrollTo(-1);
+  server.failNext('invoices', 'network');
+  await app.scrollTo(-1);
+  await app.setOnline(false);
+  await app.setOnline(true);
+  expect(app.loadedIds()).toHaveLength(67);
+});
+
+test('a network that came back while the app was away is noticed', async () => {
+  await app.startAs();
+  await app.setOnline(false);
+  await app.goAway(() => (device.connected = true));
+  expect(screen.queryByText('No internet connection')).toBeNull();
+});
+
+test('a cleared search term does not come back with the next key', async () => {
+  await app.startAs('owner', 'Invoices');
+  await app.type(SEARCH, 'Layla');
+  await app.wait(500);
+  await app.tap('Clear search');
+  await app.type(SEARCH, '1043');
+  expect(app.rows()).toHaveLength(3);
 });

@@ -82,3 +82,12 @@ test('the default period applies at once and at the next launch', async () => {
   await app.restart();
   expect(server.asked('summary')).toEqual([{ from: '2026-04-12', to: '2026-04-18' }]);
 });
+
+test('a tile and the list that it opens agree, though the store has changed since', async () => {
+  await app.startAs();
+  server.store().invoices.shift();
+  await app.tap('Invoices: 3');
+  expect(app.rows()).toHaveLength(2);
+  await app.openTab('Overview');
+  expect([app.tiles()[0], app.rows().length]).toEqual(['2', 2]);
+});

@@ -136,6 +136,15 @@ describe('a permission taken away', () => {
     expect(everythingHeld()).not.toMatch(covered);
   });
 
+  test('is not asked for again', async () => {
+    await app.startAs('owner', 'Payments');
+    await app.openTab('Expenses');
+    server.user('owner').permissions = ['view_expenses'];
+    server.calls = [];
+    await app.pullToRefresh();
+    expect(new Set(routes())).toEqual(new Set(['expenses', 'summary']));
+  });
+
   test('is not brought back by an older reply that arrives late', async () => {
     await app.startAs();
     server.delayNext('invoice', 5000);

@@ -48,6 +48,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       renderItem={renderItem}
       onViewableItemsChanged={useNextPage(data, paging)}
       windowSize={7}
+      automaticallyAdjustKeyboardInsets
       // Android would otherwise detach the search box, and its keyboard, when it scrolls out of view.
       removeClippedSubviews={false}
       ListHeaderComponent={
