@@ -2,16 +2,15 @@ import * as z from 'zod';
 import { WEEKDAYS } from './period';
 import { PERMISSIONS } from './permissions';
 
-export const TIN_LENGTH = 4;
-
 export const tinSchema = z.string().regex(/^[0-9]{4}$/, 'must be exactly 4 digits');
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, { abort: true })
+  .max(254, { error: 'is too long for an email address', abort: true })
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'must be an email address');
-export const passwordSchema = z.string().min(1, 'must not be empty').max(1024);
+export const MAX_PASSWORD_LENGTH = 1024;
+const passwordSchema = z.string().min(1, 'must not be empty').max(MAX_PASSWORD_LENGTH);
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'must be three capital letters, such as USD');
 
 export const credentialsSchema = z.object({ tin: tinSchema, email: emailSchema, password: passwordSchema });

@@ -36,7 +36,9 @@ export class StoreClock {
   }
 
   dayOf(instant: number): number {
-    return Math.floor((instant + this.offsetMinutesAt(instant) * MINUTE_MS) / DAY_MS);
+    const day = Math.floor((instant + this.offsetMinutesAt(instant) * MINUTE_MS) / DAY_MS);
+    // Where clocks go back across midnight, a day that has begun stays begun, as it does for the lists.
+    return instant >= this.startOfDay(day + 1) ? day + 1 : day;
   }
 
   /** RFC 3339, with the store's offset at that instant. */

@@ -136,6 +136,12 @@ describe('a server that cannot start says why in one line', () => {
     await expectRefusal({}, /written by a newer release/);
   });
 
+  test("another program's database, which is left alone", async () => {
+    new Sqlite(shop.database).exec('create table orders (total)').close();
+    await expectRefusal({}, /another program's tables/);
+    expect(dump(shop.database)).toEqual({ orders: [] });
+  });
+
   test('a file that is not a database', () =>
     expectRefusal({ DATABASE_URL: shop.write(market) }, /not a database/));
   test('a URL for a path', () =>

@@ -20,8 +20,8 @@ describe('a store that has been imported', () => {
     [withSale({ total: '12,50' }), 'invoices[1].total: "12,50" is not a decimal'],
     [withSale({ total: 1e13 }), 'invoices[1].total: 10000000000000 is not under ten trillion'],
     [withSale({ paid: [9e12, 9e12] }), 'invoices[1].payments: their sum is not under ten trillion'],
-    [withSale({ date: '2026-02-30' }), 'invoices[1].date: "2026-02-30" is not an ISO 8601 date'],
-    [withSale({ date: '01/02/2026' }), 'invoices[1].date: "01/02/2026" is not an ISO 8601 date'],
+    [withSale({ date: '2026-02-30' }), 'invoices[1].date: "2026-02-30" is not a date written like'],
+    [withSale({ date: '01/02/2026' }), 'invoices[1].date: "01/02/2026" is not a date written like'],
     [withSale({ items: undefined }), 'invoices[1].items: is missing'],
     [withSale({ id: 1.5 }), 'invoices[1].id: 1.5 is not a string or a whole number'],
     [withSale({ id: 'fine' }), 'invoices[1].id: "fine" appears twice'],
@@ -52,6 +52,15 @@ describe('a store that has been imported', () => {
     [storeFile({ timeZone: 'Mars/Olympus' }), 'store.timeZone: "Mars/Olympus" is not a time zone name'],
     [storeFile({ currency: 'EUR' }), 'store.currency: "EUR" cannot replace "USD"'],
     [{ ...storeFile(), format: 2 }, 'format: 2 must be 1'],
+    [JSON.stringify(withSale()).replace(/}$/, ',"invoices":[]}'), "Duplicate key 'invoices'"],
+    ['{"password": 123456.secret}', 'is not valid JSON: Invalid number at line 1, column 21'],
+    [
+      storeFile(
+        {},
+        { invoices: Array.from({ length: 100 }, (_, id) => invoice(id, '2026-04-01', 9999999999999)) },
+      ),
+      'dated 2026-04-01 add up to more',
+    ],
     ['[]', 'the file: must be an object'],
     ['{\n  "format": 1,,\n}', 'at line 2, column 15'],
     ['', 'is not valid JSON'],
@@ -83,6 +92,10 @@ describe('a store that has been imported', () => {
   test.each([
     ['again', JSON.stringify(market)],
     ['with a byte order mark', `\ufeff${JSON.stringify(market)}`],
+    [
+      'with blanks for what is optional',
+      reshape((object) => ({ discount: '', tax: ' ', note: '', ...object, password: '' })),
+    ],
     ['with CRLF', JSON.stringify(market, null, '\t').replaceAll('\n', '\r\n')],
     [
       'with its keys in another order',

@@ -32,6 +32,14 @@ test.each([
   expect((await summary(day)).totalInvoiced).toBe(5);
 });
 
+test('a tile and its list agree where clocks went back across midnight', async () => {
+  api.load(
+    storeFile({ timeZone: 'America/St_Johns' }, { invoices: [invoice('1', '2010-11-07T02:45:00Z', 5)] }),
+  );
+  const listed = await api.wholeList(token, '/invoices', { from: '2010-11-07', to: '2010-11-07' });
+  expect([listed.length, (await summary('2010-11-07')).invoiceCount]).toEqual([1, 1]);
+});
+
 test('sums stay exact in the trillions, and are rounded once', async () => {
   const totals = ['4000000000000.07', '4000000000000.01', '0.004', '0.004'];
   api.load(storeFile({}, { invoices: totals.map((total, index) => invoice(index, '2026-04-01', total)) }));

@@ -68,6 +68,14 @@ describe('a token', () => {
     expect([await reads(first), await reads(second), await reads(otherPhone)]).toEqual([401, 401, 200]);
   });
 
+  test.each([
+    ['refresh', 200],
+    ['logout', 204],
+  ])('can %s with an empty body labelled as JSON', async (route, status) => {
+    const request = { token: await api.tokenOf(), headers: { 'content-type': 'application/json' } };
+    expect((await api.call('POST', `/auth/${route}`, request)).status).toBe(status);
+  });
+
   test('can be logged out past its hour, for an inactive user, with mobile access off', async () => {
     const token = await api.tokenOf();
     api.load(storeFile({ mobileAccess: false }, { users: [user('owner', ALL, { active: false })] }));

@@ -7,17 +7,26 @@ import { type Migration, RECORD_MIGRATIONS, TOKEN_MIGRATIONS } from './migration
 /** An import queues behind another for this long. Readers never wait. */
 const LOCK_WAIT_MS = 30 * 60_000;
 
-function migrate(db: Database, migrations: Migration[]): void {
-  const format = (): number => Number(db.pragma('user_version', { simple: true }));
-  if (format() > migrations.length) {
+const formatOf = (db: Database): number => Number(db.pragma('user_version', { simple: true }));
+
+function refuseUnknownFile(db: Database, migrations: Migration[]): void {
+  const format = formatOf(db);
+  if (format > migrations.length) {
     throw new Error(
-      `it was written by a newer release (format ${format()}; this one reads up to ${migrations.length}). Upgrade store-companion.`,
+      `it was written by a newer release (format ${format}; this one reads up to ${migrations.length}). Upgrade store-companion.`,
     );
   }
+  // One statement, since another import may be creating the tables at this moment.
+  if (db.prepare('select 1 from sqlite_schema, pragma_user_version where user_version = 0').get()) {
+    throw new Error("it holds another program's tables.");
+  }
+}
+
+function migrate(db: Database, migrations: Migration[]): void {
   // Checked before taking the write lock, so that a server can start during an import.
-  if (format() === migrations.length) return;
+  if (formatOf(db) === migrations.length) return;
   db.transaction(() => {
-    for (const step of migrations.slice(format()).flat()) db.exec(step.compile().sql);
+    for (const step of migrations.slice(formatOf(db)).flat()) db.exec(step.compile().sql);
     db.pragma(`user_version = ${migrations.length}`);
   }).immediate();
 }
@@ -39,6 +48,7 @@ function open(path: string, migrations: Migration[]): Database {
   try {
     mkdirSync(dirname(path), { recursive: true });
     db = new Sqlite(path, { timeout: LOCK_WAIT_MS }).defaultSafeIntegers();
+    refuseUnknownFile(db, migrations);
     switchToWal(db);
     db.pragma('synchronous = FULL');
     db.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);

@@ -1,10 +1,15 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { errorReplySchema } from '../../domain/errors';
 import { credentialsSchema, sessionSchema } from '../../domain/session';
 import type { Gate } from '../auth/Gate';
 import { BEARER_SECURITY, bearerOf } from './bearer';
+
+/** Some clients label every POST as JSON, and Fastify would then refuse its empty body. */
+async function preParsing({ headers }: FastifyRequest): Promise<void> {
+  if (!Number(headers['content-length'])) delete headers['content-type'];
+}
 
 export function addAuthRoutes(app: FastifyInstance, gate: Gate): void {
   const typed = app.withTypeProvider<ZodTypeProvider>();
@@ -18,13 +23,17 @@ export function addAuthRoutes(app: FastifyInstance, gate: Gate): void {
 
   typed.post(
     '/auth/refresh',
-    { schema: { summary: 'Exchange the token for a new session', security: BEARER_SECURITY, response } },
+    {
+      preParsing,
+      schema: { summary: 'Exchange the token for a new session', security: BEARER_SECURITY, response },
+    },
     (request) => gate.refresh(bearerOf(request)),
   );
 
   app.post(
     '/auth/logout',
     {
+      preParsing,
       schema: {
         summary: 'End every token of this sign-in',
         security: BEARER_SECURITY,

@@ -1,9 +1,11 @@
 import type { Database } from 'better-sqlite3';
 import type { Insertable } from 'kysely';
 import type { Exact } from '../../domain/money';
+import { DAY_MS, dayAt } from '../../domain/period';
 import type { ListName } from '../../domain/permissions';
 import { queries, statement } from '../database/statement';
 import type { Tables } from '../database/tables';
+import { Fault } from '../Fault';
 import type { StoreClock } from '../StoreClock';
 
 type DayRow = Insertable<Tables['day_totals']>;
@@ -76,6 +78,13 @@ export class DayTotals {
   }
 
   save(): void {
-    for (const change of this.changes.values()) addToDay(this.db, change);
+    for (const change of this.changes.values()) {
+      if (Object.values(TOTAL_OF).some((total) => BigInt.asIntN(64, change[total]) !== change[total])) {
+        throw new Fault(
+          `the amounts dated ${dayAt(change.day * DAY_MS, 0)} add up to more than can be stored`,
+        );
+      }
+      addToDay(this.db, change);
+    }
   }
 }

@@ -66,7 +66,8 @@ export class FilterOptions {
       for (const id of ids) {
         deleteOption(db, { tin, kind, list, id });
         const [newest] = selectNewest(db, { tin, id });
-        if (newest) insertOption(db, { tin, kind, list, id, label: newest.label, at: Number(newest.at) });
+        if (newest)
+          insertOption(db, { tin, kind, list, id, label: newest.label.trim() || id, at: Number(newest.at) });
       }
     }
   }

@@ -43,13 +43,19 @@ function readDecimal(value: string | number, context: z.RefinementCtx): Exact {
 
 export const decimal = writtenDecimal.transform(readDecimal);
 
+function readOptionalDecimal(
+  value: string | number | null | undefined,
+  context: z.RefinementCtx,
+): Exact | null {
+  const blank = value === null || value === undefined || (typeof value === 'string' && !value.trim());
+  return blank ? null : readDecimal(value, context);
+}
+
+export const decimalOrNull = writtenDecimal.nullish().transform(readOptionalDecimal);
+
 export const decimalOrZero = writtenDecimal
   .nullish()
-  .transform((value, context) => readDecimal(value ?? 0, context));
-
-export const decimalOrNull = writtenDecimal
-  .nullish()
-  .transform((value, context) => (String(value ?? '').trim() ? readDecimal(value ?? '', context) : null));
+  .transform((value, context) => readOptionalDecimal(value, context) ?? 0n);
 
 export const date = z.string().transform((text, context): WrittenDate => {
   const [, day, time = '00:00', seconds = '00', fraction = '', zone, sign, hours = 0, minutes = 0] =
@@ -57,7 +63,7 @@ export const date = z.string().transform((text, context): WrittenDate => {
   const wallTime = Date.parse(`${day}T${time}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}Z`);
   // Date.parse rolls 30 February over into March.
   if (!day || new Date(wallTime).getUTCDate() !== Number(day.slice(8))) {
-    return refuse(context, 'is not an ISO 8601 date, such as 2027-01-04T16:30:00');
+    return refuse(context, 'is not a date written like 2027-01-04T16:30:00');
   }
   if (day < '1900' || day >= '9999') return refuse(context, 'is not in the years 1900 to 9998');
   const offset = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
@@ -71,7 +77,7 @@ export const label = z
   .max(MAX_KEY_LENGTH, `is over ${MAX_KEY_LENGTH} characters`);
 
 export const identifier = z
-  .union([z.string(), z.number().multipleOf(1, NOT_AN_ID)], NOT_AN_ID)
+  .union([z.string(), z.number().refine(Number.isInteger, NOT_AN_ID)], NOT_AN_ID)
   .transform((value, context) => {
     const text = String(value);
     if (!text.trim()) return refuse(context, 'is blank');

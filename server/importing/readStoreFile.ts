@@ -1,13 +1,10 @@
 import { readFileSync, statSync } from 'node:fs';
-import { parse } from 'lossless-json';
+import { isSafeNumber, parse } from 'lossless-json';
 import { Fault, messageOf } from '../Fault';
 import { checkStoreFile } from './checkStoreFile';
 import type { StoreFile } from './storeFile';
 
 const MAX_MEGABYTES = 64;
-/** A longer number could lose digits as a JavaScript number, so it is kept as text. */
-const SAFE_LENGTH = 15;
-const LONG_NUMBER = new RegExp(String.raw`[:,[]\s*-?\d[\d.]{${SAFE_LENGTH}}`);
 
 function readText(path: string): string {
   try {
@@ -20,30 +17,22 @@ function readText(path: string): string {
   }
 }
 
-/** Keeps every digit, and says where a fault is. */
-function parseCarefully(text: string): unknown {
-  try {
-    return parse(text, null, {
-      parseNumber: (digits) => (digits.length > SAFE_LENGTH ? digits : Number(digits)),
-      onDuplicateKey: ({ newValue }) => newValue,
-    });
-  } catch (error) {
-    const cause = messageOf(error).replace(/at position (\d+)/, (_, position: string) => {
-      const lines = text.slice(0, Number(position)).split('\n');
-      return `at line ${lines.length}, column ${(lines.at(-1) ?? '').length + 1}`;
-    });
-    throw new Fault(`is not valid JSON: ${JSON.stringify(cause).slice(1, -1)}`);
-  }
+function placeIn(text: string, position: number): string {
+  const lines = text.slice(0, position).split('\n');
+  return `at line ${lines.length}, column ${(lines.at(-1) ?? '').length + 1}`;
 }
 
-/** JSON.parse is several times as fast, and reads a sound file with no long number the same. */
+/** Unlike JSON.parse, this loses no digit of a long amount or id, and refuses a key that is given twice. */
 function parseJson(text: string): unknown {
   try {
-    if (!LONG_NUMBER.test(text)) return JSON.parse(text);
-  } catch {
-    // Its messages do not always give the place, and can quote a password.
+    return parse(text, null, (digits) => (isSafeNumber(digits) ? Number(digits) : digits));
+  } catch (error) {
+    const cause = messageOf(error)
+      // The quoted text could be part of a password.
+      .replace(/^(Invalid [\w ]+) '.*'/s, '$1')
+      .replace(/at position (\d+)/, (_, position: string) => placeIn(text, Number(position)));
+    throw new Fault(`is not valid JSON: ${JSON.stringify(cause).slice(1, -1)}`);
   }
-  return parseCarefully(text);
 }
 
 export function readStoreFile(path: string): StoreFile {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { WEEKDAYS } from '../../domain/period';
 import { PERMISSIONS } from '../../domain/permissions';
-import { currencySchema, emailSchema, passwordSchema, tinSchema } from '../../domain/session';
+import { currencySchema, emailSchema, MAX_PASSWORD_LENGTH, tinSchema } from '../../domain/session';
 import {
   date,
   decimal,
@@ -37,7 +37,7 @@ const store = z.object({
 const user = z.object({
   id: identifier,
   email: emailSchema,
-  password: passwordSchema.nullish(),
+  password: z.string().max(MAX_PASSWORD_LENGTH, 'is too long').nullish(),
   role: label,
   active: z.boolean(),
   permissions,
