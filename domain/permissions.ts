@@ -7,6 +7,8 @@ export const LIST_PERMISSION = {
   expenses: 'view_expenses',
 } as const satisfies Record<string, Permission>;
 export type ListName = keyof typeof LIST_PERMISSION;
+/** The lists of money that changed hands, which share their fields and filters. */
+export type CashList = Exclude<ListName, 'invoices'>;
 
 /** Data replies name the account's permissions here, so the app learns of a change at once. */
 export const PERMISSIONS_HEADER = 'account-permissions';

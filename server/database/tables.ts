@@ -1,6 +1,7 @@
 import type { ColumnType } from 'kysely';
 import type { Status } from '../../domain/balance';
 import type { Exact } from '../../domain/money';
+import type { CashList } from '../../domain/permissions';
 import type { LookupKind } from '../../domain/records';
 
 /** Every integer is read as a bigint, so that no amount loses digits. */
@@ -8,8 +9,6 @@ type Whole = ColumnType<bigint, number, number>;
 
 /** A value to compare with an integer column. */
 export type Bound = bigint;
-
-export type CashList = 'payments' | 'expenses';
 
 interface StoreRecord {
   tin: string;

@@ -2,7 +2,7 @@ import type { Database } from 'better-sqlite3';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import { errorReplySchema } from '../../domain/errors';
-import { type Permission, PERMISSIONS_HEADER } from '../../domain/permissions';
+import { LIST_PERMISSION, type Permission, PERMISSIONS_HEADER } from '../../domain/permissions';
 import {
   expenseQuerySchema,
   invoiceQuerySchema,
@@ -74,35 +74,35 @@ export function addDataRoutes(app: FastifyInstance, db: Database, gate: Gate): v
   });
   get('/invoices', {
     summary: 'Invoices, newest first',
-    needs: 'view_invoices',
+    needs: LIST_PERMISSION.invoices,
     input: invoiceQuerySchema,
     output: invoicePageSchema,
     read: listInvoices,
   });
   get('/invoices/:id', {
     summary: 'An invoice; unitCost needs view_costs, and payments need view_payments',
-    needs: 'view_invoices',
+    needs: LIST_PERMISSION.invoices,
     input: recordPathSchema,
     output: invoiceSchema,
     read: readInvoice,
   });
   get('/payments', {
     summary: 'Payments and refunds, newest first',
-    needs: 'view_payments',
+    needs: LIST_PERMISSION.payments,
     input: paymentQuerySchema,
     output: paymentPageSchema,
     read: listPayments,
   });
   get('/expenses', {
     summary: 'Expenses, newest first',
-    needs: 'view_expenses',
+    needs: LIST_PERMISSION.expenses,
     input: expenseQuerySchema,
     output: expensePageSchema,
     read: listExpenses,
   });
   get('/expenses/:id', {
     summary: 'An expense',
-    needs: 'view_expenses',
+    needs: LIST_PERMISSION.expenses,
     input: recordPathSchema,
     output: expenseSchema,
     read: readExpense,

@@ -1,7 +1,7 @@
 import type { Database } from 'better-sqlite3';
+import type { CashList } from '../../domain/permissions';
 import type { LookupKind } from '../../domain/records';
 import { insertion, queries, statement } from '../database/statement';
-import type { CashList } from '../database/tables';
 
 const COLUMNS = {
   method: { key: 'method_key', label: 'method' },

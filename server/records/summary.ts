@@ -1,7 +1,7 @@
 import type { Database } from 'better-sqlite3';
 import { toAmount } from '../../domain/money';
 import { dayNumber, type DayRange } from '../../domain/period';
-import type { Permission } from '../../domain/permissions';
+import { LIST_PERMISSION, type ListName } from '../../domain/permissions';
 import type { Summary } from '../../domain/records';
 import type { Account } from '../auth/accounts';
 import { queries, statement } from '../database/statement';
@@ -26,13 +26,13 @@ export function readSummary(db: Database, { tin, permissions }: Account, period:
     first: BigInt(dayNumber(period.from)),
     last: BigInt(dayNumber(period.to)),
   });
-  const given = (needs: Permission, figure: number): number | null =>
-    permissions.includes(needs) ? figure : null;
+  const given = (list: ListName, figure: number): number | null =>
+    permissions.includes(LIST_PERMISSION[list]) ? figure : null;
   return {
     period,
-    invoiceCount: given('view_invoices', Number(sums?.invoice_count ?? 0n)),
-    totalInvoiced: given('view_invoices', toAmount(sums?.invoiced ?? 0n)),
-    totalPayments: given('view_payments', toAmount(sums?.paid ?? 0n)),
-    totalExpenses: given('view_expenses', toAmount(sums?.spent ?? 0n)),
+    invoiceCount: given('invoices', Number(sums?.invoice_count ?? 0n)),
+    totalInvoiced: given('invoices', toAmount(sums?.invoiced ?? 0n)),
+    totalPayments: given('payments', toAmount(sums?.paid ?? 0n)),
+    totalExpenses: given('expenses', toAmount(sums?.spent ?? 0n)),
   };
 }

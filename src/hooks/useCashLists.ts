@@ -1,3 +1,4 @@
+import type { CashList } from '../../domain/permissions';
 import type { Expense, Lookup, LookupKind, Payment } from '../../domain/records';
 import type { CashRequest } from '../api/ApiClient';
 import { api } from '../state/api';
@@ -7,8 +8,6 @@ import type { Remote } from './remote';
 import { type PagedList, usePagedList } from './usePagedList';
 import { usePeriod } from './usePeriod';
 import { useRemote } from './useRemote';
-
-export type CashList = 'payments' | 'expenses';
 
 function useCashRequest(list: CashList): CashRequest {
   const { method, type, issuer } = useFilters((filters) => filters[list]);

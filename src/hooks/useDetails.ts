@@ -1,3 +1,4 @@
+import { LIST_PERMISSION } from '../../domain/permissions';
 import { type Expense, type Invoice, type InvoiceSummary, invoiceSummarySchema } from '../../domain/records';
 import { api } from '../state/api';
 import { detailKey, learningFromDetail, listedRow } from '../state/listedRecords';
@@ -16,7 +17,10 @@ export function useInvoice(id: string): Remote<Invoice> & { known: InvoiceSummar
     const reply = read((caller) => api.invoice(caller, id), signal);
     return learningFromDetail('invoices', id, reply, (detail) => invoiceSummarySchema.parse(detail));
   };
-  const invoice = useRemote(detailKey('invoices', id), load, { needs: 'view_invoices', alwaysFresh: true });
+  const invoice = useRemote(detailKey('invoices', id), load, {
+    needs: LIST_PERMISSION.invoices,
+    alwaysFresh: true,
+  });
   return { ...invoice, known: awaited(invoice) ? listedRow<InvoiceSummary>('invoices', id) : invoice.data };
 }
 
@@ -26,7 +30,10 @@ export function useExpense(id: string): Remote<Expense> {
     const reply = read((caller) => api.expense(caller, id), signal);
     return learningFromDetail('expenses', id, reply);
   };
-  const expense = useRemote(detailKey('expenses', id), load, { needs: 'view_expenses', alwaysFresh: true });
+  const expense = useRemote(detailKey('expenses', id), load, {
+    needs: LIST_PERMISSION.expenses,
+    alwaysFresh: true,
+  });
   const row = awaited(expense) && listedRow<Expense>('expenses', id);
   return row ? { ...expense, data: row, gap: expense.gap === 'failed' ? 'failed' : null } : expense;
 }

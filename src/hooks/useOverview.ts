@@ -1,3 +1,4 @@
+import { LIST_PERMISSION } from '../../domain/permissions';
 import type { InvoiceSummary, Page, Summary } from '../../domain/records';
 import { api } from '../state/api';
 import { learningFromPage } from '../state/listedRecords';
@@ -24,7 +25,7 @@ export function useOverview(): Overview {
     const reply = read((caller) => api.invoices(caller, request), signal);
     return learningFromPage('invoices', reply);
   };
-  const page = useRemote(['invoices', request], loadRecent, { needs: 'view_invoices' });
+  const page = useRemote(['invoices', request], loadRecent, { needs: LIST_PERMISSION.invoices });
 
   const reload = (): Promise<unknown> =>
     Promise.all([summary.reload(), page.gap !== 'denied' && page.reload()]);

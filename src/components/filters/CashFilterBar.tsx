@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import type { CashList } from '../../../domain/permissions';
 import type { LookupKind } from '../../../domain/records';
-import { type CashList, useIsFiltered, useLookups } from '../../hooks/useCashLists';
+import { useIsFiltered, useLookups } from '../../hooks/useCashLists';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { clearListFilters, filterList, useFilters } from '../../state/filters';
 import { GapNotice } from '../feedback/GapNotice';

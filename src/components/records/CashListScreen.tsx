@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
-import { type CashList, useIsFiltered } from '../../hooks/useCashLists';
+import type { CashList } from '../../../domain/permissions';
+import { useIsFiltered } from '../../hooks/useCashLists';
 import { useTranslate } from '../../hooks/useLocale';
 import type { PagedList } from '../../hooks/usePagedList';
 import { useRefresh } from '../../hooks/useRefresh';
