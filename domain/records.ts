@@ -100,3 +100,19 @@ function pageSchema<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
 export const invoicePageSchema = pageSchema(invoiceSummarySchema);
 export const paymentPageSchema = pageSchema(paymentSchema);
 export const expensePageSchema = pageSchema(expenseSchema);
+
+/** The count and sum of all that a list holds under its filters. */
+export const listTotalsSchema = z.object({ count: z.int(), amount: z.number() });
+export type ListTotals = z.infer<typeof listTotalsSchema>;
+
+/** `count` and `amount` leave out credit notes, whose own amount is positive. */
+export const invoiceTotalsSchema = listTotalsSchema.extend({
+  creditNoteCount: z.int(),
+  creditNoteAmount: z.number(),
+  remaining: z.number(),
+});
+export type InvoiceTotals = z.infer<typeof invoiceTotalsSchema>;
+
+export function isCreditNote({ total }: { total: number | bigint }): boolean {
+  return total < 0;
+}
