@@ -1,6 +1,7 @@
 // Lets this file import the palettes, which are TypeScript.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidStyles } from 'expo/config-plugins';
 import { version } from './package.json';
 import { LANGUAGES } from './src/i18n/languages';
 import { PALETTES } from './src/styles/palettes';
@@ -43,6 +44,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/icon.png', output: 'single' },
   plugins: [
+    // iOS 27 stops an app that has no scene manifest at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Not supportsRTL: on iOS it resets the direction to the phone's language at each launch.
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-navigation-bar', { enforceContrast: false }],
@@ -60,4 +63,14 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Android 15 wraps text by its ink while React Native measures its advances, which costs a tight Arabic label its last word.
+export default withAndroidStyles(config, (styles) => {
+  styles.modResults = AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+    add: true,
+    parent: AndroidConfig.Styles.getAppThemeGroup(),
+    name: 'android:useBoundsForWidth',
+    value: 'false',
+    targetApi: '35',
+  });
+  return styles;
+});

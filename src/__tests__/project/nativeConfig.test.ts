@@ -72,3 +72,15 @@ test('iOS knows both languages, and leaves the direction to the app', () => {
   expect(ios.infoPlist.CFBundleLocalizations).toEqual(['en', 'ar']);
   expect(ios.infoPlist).not.toHaveProperty('ExpoLocalization_supportsRTL');
 });
+
+test('iOS has the scene manifest without which version 27 stops at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: expect.stringContaining('ExpoAppSceneDelegate') }),
+  ]);
+});
+
+test('Android wraps text as React Native measures it, so an Arabic label keeps its last word', () => {
+  const theme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  expect(named(theme.item)['android:useBoundsForWidth']).toBe('false');
+});
