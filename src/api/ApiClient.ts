@@ -14,6 +14,8 @@ import type {
 } from '../../domain/records';
 import type { Credentials, Session } from '../../domain/session';
 
+export const TIMEOUT_MS = 15_000;
+
 /** `network`: no reply came. `bad_reply`: one came that does not fit the schema. */
 export type Failure = ErrorCode | 'network' | 'bad_reply';
 
@@ -53,6 +55,7 @@ export type CashRequest = PageRequest & Partial<Record<LookupKind, string>>;
 
 /** The server's routes. A refusal or a lost reply rejects with an ApiError. */
 export interface ApiClient {
+  health(caller: Caller): Promise<void>;
   signIn(caller: Caller, credentials: Credentials): Promise<Session>;
   refresh(caller: Caller): Promise<Session>;
   logOut(caller: Caller): Promise<void>;

@@ -54,6 +54,7 @@ export function createHttpClient(address: string): ApiClient {
   }
 
   return {
+    health: async (caller) => void (await send('GET', '/health', caller, z.object({ ok: z.literal(true) }))),
     signIn: (caller, credentials) => send('POST', '/auth/login', caller, sessionSchema, credentials),
     refresh: (caller) => send('POST', '/auth/refresh', caller, sessionSchema),
     logOut: (caller) => send('POST', '/auth/logout', caller, z.void()),

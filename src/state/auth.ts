@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../domain/period';
 import type { Credentials, Session } from '../../domain/session';
-import { failureOf } from '../api/ApiClient';
+import { failureOf, TIMEOUT_MS } from '../api/ApiClient';
 import { Cancelled, withDeadline } from '../utils/withDeadline';
 import { api } from './api';
 import { resetFilters, syncToday } from './filters';
@@ -9,7 +9,6 @@ import { queryClient } from './queryClient';
 import { type Ending, ENDINGS, useSession } from './session';
 import { readToken, writeToken } from './tokenStore';
 
-export const TIMEOUT_MS = 15_000;
 const RENEW_EARLY_MS = 2 * MINUTE_MS;
 
 /** One sign-in, from its first token to logout. Whatever was started under it stops when it ends. */

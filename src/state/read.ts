@@ -1,6 +1,6 @@
-import { type Caller, failureOf } from '../api/ApiClient';
+import { type Caller, failureOf, TIMEOUT_MS } from '../api/ApiClient';
 import { withDeadline } from '../utils/withDeadline';
-import { currentSignIn, endIfRefused, renew, renewQuietly, type SignIn, TIMEOUT_MS } from './auth';
+import { currentSignIn, endIfRefused, renew, renewQuietly, type SignIn } from './auth';
 import { permissionsListener } from './permissions';
 
 type Request<Reply> = (caller: Caller) => Promise<Reply>;

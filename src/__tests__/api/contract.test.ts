@@ -34,6 +34,8 @@ describe.each(['fake', 'real'])('the %s API', (name) => {
     owner = await as(api, 'owner');
   });
 
+  test('says that it is up, with no token', () => expect(api.health({})).resolves.toBeUndefined());
+
   test('signs in to a whole session', async () => {
     expect(await api.signIn({}, credentials('owner'))).toEqual({
       storeTin: '1234',

@@ -80,6 +80,6 @@ test('is blocked while offline', async () => {
 
 test("stores only the token, and leaves NetInfo's probe off", async () => {
   await app.signIn();
-  expect([device.keychain, device.storage]).toEqual([{ token: 'token-1' }, {}]);
+  expect([device.keychain, device.storage]).toEqual([{ signIn: 'token-1' }, { installed: 'true' }]);
   expect(device.netInfoSettings.reachabilityShouldRun()).toBe(false);
 });

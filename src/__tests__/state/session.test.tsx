@@ -15,7 +15,7 @@ test('a launch brings the session back in two round trips', async () => {
   await app.restart();
   expect(routes()).toEqual(['refresh', 'summary', 'invoices']);
   await app.wait(1000);
-  expect([app.tiles()[0], device.keychain]).toEqual(['3', { token: 'token-2' }]);
+  expect([app.tiles()[0], device.keychain]).toEqual(['3', { signIn: 'token-2' }]);
 });
 
 test('a launch while offline keeps the token, and recovers by itself', async () => {
@@ -23,7 +23,7 @@ test('a launch while offline keeps the token, and recovers by itself', async () 
   await app.setOnline(false);
   await app.restart();
   expect(screen.getByText('No internet connection')).toBeVisible();
-  expect(device.keychain).toEqual({ token: 'token-1' });
+  expect(device.keychain).toEqual({ signIn: 'token-1' });
   await app.setOnline(true);
   expect(app.tiles()[0]).toBe('3');
 });
@@ -42,7 +42,7 @@ test('the token is renewed silently before it expires', async () => {
   await app.wait(57 * MINUTE);
   expect(server.asked('refresh')).toHaveLength(0);
   await app.wait(2 * MINUTE);
-  expect(device.keychain).toEqual({ token: 'token-2' });
+  expect(device.keychain).toEqual({ signIn: 'token-2' });
 });
 
 test('three simultaneous 401s make one refresh and three retries', async () => {

@@ -127,7 +127,7 @@ const READS = {
  */
 export class FakeServer {
   client = Object.fromEntries(
-    ['signIn', 'refresh', 'logOut', ...Object.keys(READS)].map((route) => [
+    ['health', 'signIn', 'refresh', 'logOut', ...Object.keys(READS)].map((route) => [
       route,
       (...args) => this.answer(route, ...args),
     ]),
@@ -184,6 +184,7 @@ export class FakeServer {
   }
 
   respond(route, token, input, announce) {
+    if (route === 'health') return undefined;
     if (route === 'signIn') return this.issue(this.checkCredentials(input));
     const grant = this.tokens.get(token);
     if (!grant || (READS[route] && grant.readsUntil <= Date.now())) throw new ApiError('unauthorized');

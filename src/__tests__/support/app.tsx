@@ -93,10 +93,13 @@ export async function startAs(who = 'owner', firstTab = undefined) {
   if (firstTab) await openTab(firstTab);
 }
 
+export const confirmLogOut = () =>
+  press('button', 'Log out', within(screen.getByLabelText('Log out of this store?')));
+
 export async function logOut() {
   await openTab('Settings');
   await tap('Log out');
-  await press('button', 'Log out', within(screen.getByLabelText('Log out of this store?')));
+  await confirmLogOut();
 }
 
 export async function pickRange(monthsBack, from, to) {

@@ -23,7 +23,6 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: (settings) => (mockDevice.netInfoSettings = settings),
-  refresh: async () => mockDevice.tell('network', { isConnected: mockDevice.connected }),
   addEventListener: (listener) => {
     listener({ isConnected: mockDevice.connected });
     return mockDevice.listen('network', listener);
