@@ -22,8 +22,9 @@ demo.once('exit', (code) => process.exit(code ?? 1));
 
 let printed = '';
 while (!printed.includes('Ctrl+C')) printed += String(await once(demo.stdout, 'data'));
-console.log(printed);
+const address = /http\S+/.exec(printed)?.[0] ?? '';
+console.log(`${printed}\nOn an iPhone, or without Expo Go, open ${address} in the phone's browser.`);
 run('npx expo start', {
-  EXPO_PUBLIC_API_URL: /http\S+/.exec(printed)?.[0] ?? '',
+  EXPO_PUBLIC_API_URL: address,
   REACT_NATIVE_PACKAGER_HOSTNAME: host,
 });
