@@ -71,3 +71,48 @@ export function presetRange(preset: Preset, today: Day, weekStartsOn: Weekday): 
       return between(startOfYear(date), endOfYear(date));
   }
 }
+
+/** What a period steps by. `days` is its own length. */
+export type PeriodUnit = Preset | 'days';
+
+/** A preset follows the calendar, and is always the current one. A range stays where it is. */
+export type PeriodChoice = Preset | (DayRange & { unit?: PeriodUnit });
+
+export interface Calendar {
+  today: Day;
+  weekStartsOn: Weekday;
+}
+
+function dayAfter(day: Day, days: number): Day {
+  return dayAt((dayNumber(day) + days) * DAY_MS, 0);
+}
+
+function sameRange(one: DayRange, other: DayRange): boolean {
+  return one.from === other.from && one.to === other.to;
+}
+
+export function rangeOf(choice: PeriodChoice, { today, weekStartsOn }: Calendar): DayRange {
+  return typeof choice === 'string'
+    ? presetRange(choice, today, weekStartsOn)
+    : { from: choice.from, to: choice.to };
+}
+
+/** A custom range that is a whole calendar unit steps by that unit. */
+export function unitOf(choice: PeriodChoice, { weekStartsOn }: Calendar): PeriodUnit {
+  if (typeof choice === 'string') return choice;
+  const fills = (unit: Preset): boolean => sameRange(choice, presetRange(unit, choice.from, weekStartsOn));
+  return choice.unit ?? PRESETS.find(fills) ?? 'days';
+}
+
+/** The period just before (-1) or after (1). None follows one that reaches today. */
+export function stepPeriod(choice: PeriodChoice, step: -1 | 1, calendar: Calendar): PeriodChoice | null {
+  const range = rangeOf(choice, calendar);
+  if (step > 0 && range.to >= calendar.today) return null;
+  const unit = unitOf(choice, calendar);
+  if (unit === 'days') {
+    const days = step * countDays(range);
+    return { from: dayAfter(range.from, days), to: dayAfter(range.to, days), unit };
+  }
+  const next = presetRange(unit, dayAfter(step > 0 ? range.to : range.from, step), calendar.weekStartsOn);
+  return sameRange(next, rangeOf(unit, calendar)) ? unit : { ...next, unit };
+}
