@@ -1,11 +1,14 @@
 import * as z from 'zod';
 import { errorReplySchema } from '../../domain/errors';
+import { AS_OF_HEADER, REVISION_HEADER } from '../../domain/freshness';
 import { commonPermissions, PERMISSIONS_HEADER } from '../../domain/permissions';
 import {
   expensePageSchema,
   expenseSchema,
   invoicePageSchema,
   invoiceSchema,
+  invoiceTotalsSchema,
+  listTotalsSchema,
   lookupsSchema,
   paymentPageSchema,
   summarySchema,
@@ -20,7 +23,8 @@ function withQuery(path: string, query: object): string {
 
 function refusalIn(response: Response, body: unknown): ApiError {
   // Only the API's own errors count as refusals: a proxy's 401 page must not sign anyone out.
-  const failure = errorReplySchema.safeParse(body).data?.error ?? 'server_error';
+  const failure =
+    errorReplySchema.safeParse(body).data?.error ?? (response.status < 500 ? 'blocked' : 'server_error');
   return new ApiError(failure, Number(response.headers.get('retry-after')) || undefined);
 }
 
@@ -28,7 +32,7 @@ export function createHttpClient(address: string): ApiClient {
   async function send<Reply>(
     method: 'GET' | 'POST',
     path: string,
-    { token, signal, onPermissions }: Caller,
+    { token, signal, onStanding }: Caller,
     schema: z.ZodType<Reply>,
     payload?: object,
   ): Promise<Reply> {
@@ -46,11 +50,22 @@ export function createHttpClient(address: string): ApiClient {
     });
     const body: unknown = await response.json().catch(() => undefined);
     const held = response.headers.get(PERMISSIONS_HEADER);
-    if (held) onPermissions?.(commonPermissions(held.split(',')));
+    if (held !== null) {
+      onStanding?.({
+        permissions: commonPermissions(held.split(',')),
+        revision: response.headers.get(REVISION_HEADER),
+        asOf: response.headers.get(AS_OF_HEADER),
+      });
+    }
     if (!response.ok) throw refusalIn(response, body);
     const reply = schema.safeParse(body);
     if (!reply.success) throw new ApiError('bad_reply');
     return reply.data;
+  }
+
+  function search<Reply>(path: string, schema: z.ZodType<Reply>) {
+    return (caller: Caller, query: object): Promise<Reply> =>
+      send('GET', withQuery(path, query), caller, schema);
   }
 
   return {
@@ -58,12 +73,15 @@ export function createHttpClient(address: string): ApiClient {
     signIn: (caller, credentials) => send('POST', '/auth/login', caller, sessionSchema, credentials),
     refresh: (caller) => send('POST', '/auth/refresh', caller, sessionSchema),
     logOut: (caller) => send('POST', '/auth/logout', caller, z.void()),
-    summary: (caller, period) => send('GET', withQuery('/summary', period), caller, summarySchema),
-    invoices: (caller, request) => send('GET', withQuery('/invoices', request), caller, invoicePageSchema),
+    summary: search('/summary', summarySchema),
+    invoices: search('/invoices', invoicePageSchema),
+    invoiceTotals: search('/totals/invoices', invoiceTotalsSchema),
     invoice: (caller, id) => send('GET', `/invoices/${encodeURIComponent(id)}`, caller, invoiceSchema),
-    payments: (caller, request) => send('GET', withQuery('/payments', request), caller, paymentPageSchema),
-    expenses: (caller, request) => send('GET', withQuery('/expenses', request), caller, expensePageSchema),
+    payments: search('/payments', paymentPageSchema),
+    paymentTotals: search('/totals/payments', listTotalsSchema),
+    expenses: search('/expenses', expensePageSchema),
+    expenseTotals: search('/totals/expenses', listTotalsSchema),
     expense: (caller, id) => send('GET', `/expenses/${encodeURIComponent(id)}`, caller, expenseSchema),
-    lookups: (caller, kind) => send('GET', withQuery('/lookups', { kind }), caller, lookupsSchema),
+    lookups: search('/lookups', lookupsSchema),
   };
 }

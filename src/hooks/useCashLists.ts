@@ -1,33 +1,40 @@
 import type { CashList } from '../../domain/permissions';
-import type { Expense, Lookup, LookupKind, Payment } from '../../domain/records';
+import type { Expense, ListTotals, Lookup, LookupKind, Payment } from '../../domain/records';
 import type { CashRequest } from '../api/ApiClient';
-import { api } from '../state/api';
 import { useFilters } from '../state/filters';
-import { read } from '../state/read';
+import { queries } from '../state/queries';
 import type { Remote } from './remote';
-import { type PagedList, usePagedList } from './usePagedList';
+import { useInView } from './useInView';
 import { usePeriod } from './usePeriod';
 import { useRemote } from './useRemote';
+import { type SummedList, useSummedList } from './useSummedList';
 
 function useCashRequest(list: CashList): CashRequest {
   const { method, type, issuer } = useFilters((filters) => filters[list]);
   return { ...usePeriod().range, method: method?.id, type: type?.id, issuer: issuer?.id };
 }
 
-export function usePaymentList(): PagedList<Payment> {
-  return usePagedList('payments', useCashRequest('payments'), api.payments);
+export function usePaymentList(): SummedList<Payment, ListTotals> {
+  const request = useCashRequest('payments');
+  return useSummedList(queries.payments(request), queries.paymentTotals(request), useInView(), request.to);
 }
 
-export function useExpenseList(): PagedList<Expense> {
-  return usePagedList('expenses', useCashRequest('expenses'), api.expenses);
+export function useExpenseList(): SummedList<Expense, ListTotals> {
+  const request = useCashRequest('expenses');
+  return useSummedList(queries.expenses(request), queries.expenseTotals(request), useInView(), request.to);
 }
 
+/** Whether anything but the period narrows the list. */
 export function useIsFiltered(list: CashList): boolean {
   return useFilters((filters) => Object.values(filters[list]).some(Boolean));
 }
 
-export function useLookups(kind: LookupKind): Remote<Lookup[]> {
-  return useRemote(['lookups', kind], (signal) => read((caller) => api.lookups(caller, kind), signal), {
-    alwaysFresh: true,
+/** The options that one list holds, for a picker that is open. Two people of one name are told apart by their ids. */
+export function useLookups(kind: LookupKind, list: CashList): Remote<Lookup[]> {
+  const lookups = useRemote(queries.lookups(kind, list), true);
+  const data = lookups.data?.map((option, _, options) => {
+    const hasNamesake = options.some(({ id, label }) => label === option.label && id !== option.id);
+    return hasNamesake ? { ...option, label: `${option.label} (${option.id})` } : option;
   });
+  return { ...lookups, data };
 }

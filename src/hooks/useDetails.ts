@@ -1,10 +1,14 @@
-import { LIST_PERMISSION } from '../../domain/permissions';
-import { type Expense, type Invoice, type InvoiceSummary, invoiceSummarySchema } from '../../domain/records';
-import { api } from '../state/api';
-import { detailKey, learningFromDetail, listedRow } from '../state/listedRecords';
-import { read } from '../state/read';
+import type { Expense, Invoice, InvoiceSummary } from '../../domain/records';
+import { listedRow, queries } from '../state/queries';
 import type { Remote } from './remote';
+import { useInView } from './useInView';
+import { type Notice, useNotice } from './useNotice';
 import { useRemote } from './useRemote';
+
+type Detail<Data> = Remote<Data> & { notice: Notice | null };
+
+/** A record is opened to act on it, so it is asked for each time, with the last answer on screen meanwhile. */
+const ASK_ON_OPENING = { refetchOnMount: 'always' } as const;
 
 /** Until the reply comes, a list's row may stand in for it, but not once the server has refused the record. */
 function awaited({ data, gap }: Remote<unknown>): boolean {
@@ -12,28 +16,20 @@ function awaited({ data, gap }: Remote<unknown>): boolean {
 }
 
 /** `known` is what can be drawn now: the reply, or its row. */
-export function useInvoice(id: string): Remote<Invoice> & { known: InvoiceSummary | undefined } {
-  const load = (signal: AbortSignal): Promise<Invoice> => {
-    const reply = read((caller) => api.invoice(caller, id), signal);
-    return learningFromDetail('invoices', id, reply, (detail) => invoiceSummarySchema.parse(detail));
-  };
-  const invoice = useRemote(detailKey('invoices', id), load, {
-    needs: LIST_PERMISSION.invoices,
-    alwaysFresh: true,
-  });
-  return { ...invoice, known: awaited(invoice) ? listedRow<InvoiceSummary>('invoices', id) : invoice.data };
+export function useInvoice(id: string): Detail<Invoice> & { known: InvoiceSummary | undefined } {
+  const invoice = useRemote({ ...queries.invoice(id), ...ASK_ON_OPENING }, useInView());
+  const known = awaited(invoice) ? listedRow<InvoiceSummary>('invoices', id) : invoice.data;
+  // A first load that fails has its retry row, right under the heading.
+  const notice = useNotice([invoice.gap === 'offline' ? { ...invoice, data: known } : invoice]);
+  return { ...invoice, known, notice };
 }
 
 /** An expense's row holds all of it, so the row needs no skeleton. */
-export function useExpense(id: string): Remote<Expense> {
-  const load = (signal: AbortSignal): Promise<Expense> => {
-    const reply = read((caller) => api.expense(caller, id), signal);
-    return learningFromDetail('expenses', id, reply);
-  };
-  const expense = useRemote(detailKey('expenses', id), load, {
-    needs: LIST_PERMISSION.expenses,
-    alwaysFresh: true,
-  });
-  const row = awaited(expense) && listedRow<Expense>('expenses', id);
-  return row ? { ...expense, data: row, gap: expense.gap === 'failed' ? 'failed' : null } : expense;
+export function useExpense(id: string): Detail<Expense> {
+  const reply = useRemote({ ...queries.expense(id), ...ASK_ON_OPENING }, useInView());
+  const row = awaited(reply) && listedRow<Expense>('expenses', id);
+  const expense: Remote<Expense> = row
+    ? { ...reply, data: row, gap: reply.gap === 'failed' ? 'failed' : null }
+    : reply;
+  return { ...expense, notice: useNotice([expense]) };
 }

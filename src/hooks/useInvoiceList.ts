@@ -1,29 +1,65 @@
 import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
-import type { InvoiceSummary } from '../../domain/records';
-import { api } from '../state/api';
+import type { InvoiceSummary, InvoiceTotals } from '../../domain/records';
 import { type InvoiceFilters, STATUS_FILTERS, useFilters } from '../state/filters';
-import { type PagedList, usePagedList } from './usePagedList';
+import { queries } from '../state/queries';
+import type { Remote } from './remote';
+import { useInView } from './useInView';
 import { usePeriod } from './usePeriod';
+import { useRemote } from './useRemote';
+import { type SummedList, useSummedList } from './useSummedList';
 
 const SEARCH_DELAY_MS = 400;
 
-/** The list, and the filters that it was asked for with: its search lags the typing. */
-export function useInvoiceList(): { list: PagedList<InvoiceSummary>; applied: InvoiceFilters } {
-  const filters = useFilters(({ invoices }) => invoices);
-  const { range } = usePeriod();
-  const typed = filters.search?.trim() ?? '';
+interface InvoiceList {
+  list: SummedList<InvoiceSummary, InvoiceTotals>;
+  /** The filters that the list was asked for with: its search lags the typing. */
+  applied: InvoiceFilters;
+  /** Whether anything but the period narrows the list. */
+  filtered: boolean;
+  /** How many more rows a search or "Still owed" has on other dates. 0 until that is known. */
+  onOtherDates: number;
+}
+
+function useSettledSearch(typed: string): string | undefined {
   const [settled, { flush }] = useDebounce(typed, SEARCH_DELAY_MS);
   // A cleared box applies at once.
   useEffect(() => {
     if (!typed) flush();
   }, [typed, flush]);
-  const search = (typed && settled) || undefined;
-  const request = {
-    ...(!filters.allDates && range),
+  return (typed && settled) || undefined;
+}
+
+/** NaN while unknown, so that counts of two revisions are never compared. */
+function rowCount({ data, outdated }: Remote<InvoiceTotals>): number {
+  return data && !outdated ? data.count + data.creditNoteCount : NaN;
+}
+
+export function useInvoiceList(): InvoiceList {
+  const filters = useFilters(({ invoices }) => invoices);
+  const { status, hasReturns, allDates } = filters;
+  const search = useSettledSearch(filters.search?.trim() ?? '');
+  const { range } = usePeriod();
+  const inView = useInView();
+
+  const anyDate = {
     q: search,
-    status: filters.status && STATUS_FILTERS[filters.status],
-    hasReturns: filters.hasReturns || undefined,
+    status: status && STATUS_FILTERS[status],
+    hasReturns: hasReturns || undefined,
   };
-  return { list: usePagedList('invoices', request, api.invoices), applied: { ...filters, search } };
+  const period = allDates ? undefined : range;
+  const request = { ...period, ...anyDate };
+  const list = useSummedList(queries.invoices(request), queries.invoiceTotals(request), inView, period?.to);
+
+  const looksFurther = !allDates && (search !== undefined || status === 'stillOwed');
+  const everywhere = useRemote(
+    { ...queries.invoiceTotals(anyDate), ...(!looksFurther && { enabled: false }) },
+    inView,
+  );
+  return {
+    list,
+    applied: { ...filters, search },
+    filtered: Boolean(search || status || hasReturns),
+    onOtherDates: (looksFurther && rowCount(everywhere) - rowCount(list.totals)) || 0,
+  };
 }

@@ -4,27 +4,35 @@ import type { Paging } from './usePagedList';
 
 const ROWS_FROM_END = 5;
 
+interface ListProps {
+  keyExtractor: (item: { id: string }, index: number) => string;
+  onViewableItemsChanged: (change: { viewableItems: ViewToken[] }) => void;
+}
+
 /**
- * Asks for the next page once one of the last rows is in view, and checks again when the list or the
- * connection changes. FlatList's own end threshold counts screens, and fires once for each length.
+ * A FlatList's props that ask for the next page once one of the last rows is in view, and check again when
+ * the list or the connection changes. Its own end threshold counts screens, and fires once for each length.
  */
-export function useNextPage(
-  items: { id: string }[] | undefined,
-  paging: Paging | undefined,
-): (change: { viewableItems: ViewToken[] }) => void {
-  const inView = useRef({ identity: paging?.identity, keys: [] as string[] });
-  const onSeen = useRef((_keys: string[]): void => {});
+export function useNextPage(items: unknown[] | undefined, paging: Paging | undefined): ListProps {
+  const identity = paging?.identity;
+  const inView = useRef({ identity, last: -1 });
+  const onSeen = useRef((_last: number): void => {});
 
   useEffect(() => {
-    const identity = paging?.identity;
-    onSeen.current = (keys) => {
-      inView.current = { identity, keys };
-      if (paging?.next === 'ready' && items?.slice(-ROWS_FROM_END).some(({ id }) => keys.includes(id)))
-        paging.loadNext();
+    onSeen.current = (last) => {
+      inView.current = { identity, last };
+      if (paging?.next === 'ready' && items && last >= items.length - ROWS_FROM_END) paging.loadNext();
     };
-    onSeen.current(inView.current.identity === identity ? inView.current.keys : []);
-  }, [items, paging]);
+    onSeen.current(inView.current.identity === identity ? inView.current.last : -1);
+  }, [items, paging, identity]);
 
-  // FlatList refuses a callback that changes.
-  return useCallback(({ viewableItems }) => onSeen.current(viewableItems.map(({ key }) => key)), []);
+  return {
+    // A browser does not measure again a row that only moves, and the list would then never see its end.
+    keyExtractor: useCallback(({ id }, index) => `${identity} ${index} ${id}`, [identity]),
+    // FlatList refuses a callback that changes.
+    onViewableItemsChanged: useCallback(
+      ({ viewableItems }) => onSeen.current(viewableItems.at(-1)?.index ?? -1),
+      [],
+    ),
+  };
 }

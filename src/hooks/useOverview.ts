@@ -1,38 +1,31 @@
-import { LIST_PERMISSION } from '../../domain/permissions';
-import type { InvoiceSummary, Page, Summary } from '../../domain/records';
-import { api } from '../state/api';
-import { learningFromPage } from '../state/listedRecords';
-import { read } from '../state/read';
+import type { InvoiceSummary, Summary } from '../../domain/records';
+import { queries } from '../state/queries';
 import type { Remote } from './remote';
+import { useInView } from './useInView';
+import type { Notice } from './useNotice';
 import { usePeriod } from './usePeriod';
-import { useRemote } from './useRemote';
+import { useSummedList } from './useSummedList';
 
 const RECENT_INVOICES = 10;
 
 interface Overview {
   summary: Remote<Summary>;
   recent: Remote<InvoiceSummary[]>;
+  /** Up to when the back office had reported for these figures: null if it never has, undefined until they load. */
+  asOf: string | null | undefined;
+  notice: Notice | null;
 }
 
-/** The tiles and the recent invoices. Reloading either reloads both, so they tell of the same moment. */
 export function useOverview(): Overview {
   const { range } = usePeriod();
-  const summary = useRemote(['summary', range], (signal) =>
-    read((caller) => api.summary(caller, range), signal),
+  const newest = queries.invoices({ ...range, limit: RECENT_INVOICES });
+  const { data, gap, reload, totals, notice } = useSummedList(
+    newest,
+    queries.summary(range),
+    useInView(),
+    range.to,
   );
-  const request = { ...range, limit: RECENT_INVOICES };
-  const loadRecent = (signal: AbortSignal): Promise<Page<InvoiceSummary>> => {
-    const reply = read((caller) => api.invoices(caller, request), signal);
-    return learningFromPage('invoices', reply);
-  };
-  const page = useRemote(['invoices', request], loadRecent, { needs: LIST_PERMISSION.invoices });
-
-  const reload = (): Promise<unknown> =>
-    Promise.all([summary.reload(), page.gap !== 'denied' && page.reload()]);
-  // One notice serves both halves when they share a trouble.
-  const shared = page.gap === summary.gap && page.gap !== 'loading';
-  return {
-    summary: { ...summary, reload },
-    recent: { data: page.data?.items, gap: shared ? null : page.gap, reload },
-  };
+  // One message serves both halves when they share a trouble.
+  const shared = gap === totals.gap && gap !== 'loading';
+  return { summary: totals, recent: { data, gap: shared ? null : gap, reload }, asOf: totals.asOf, notice };
 }

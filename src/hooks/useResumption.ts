@@ -6,6 +6,12 @@ import { useOnline } from './useOnline';
 /** How the attempt to bring back the last session stands. */
 export function useResumption(): Remote<never> {
   const online = useOnline();
-  const failed = useSession(({ stage }) => stage === 'unreachable');
-  return { data: undefined, gap: !online ? 'offline' : failed ? 'failed' : 'loading', reload: resumeSession };
+  const stage = useSession((state) => state.stage);
+  const gap = stage === 'restoring' ? 'loading' : 'failed';
+  return {
+    data: undefined,
+    gap: online ? gap : 'offline',
+    retrying: stage === 'retrying',
+    reload: resumeSession,
+  };
 }

@@ -3,9 +3,11 @@ import type { Credentials, Session } from '../../domain/session';
 import { failureOf, TIMEOUT_MS } from '../api/ApiClient';
 import { Cancelled, withDeadline } from '../utils/withDeadline';
 import { api } from './api';
+import { Backoff, mayPass } from './Backoff';
 import { resetFilters, syncToday } from './filters';
 import { permissionsListener } from './permissions';
-import { queryClient } from './queryClient';
+import { forgetQueries } from './queryClient';
+import { forgetRevision, useRevision } from './revision';
 import { type Ending, ENDINGS, useSession } from './session';
 import { readToken, writeToken } from './tokenStore';
 
@@ -16,11 +18,14 @@ export interface SignIn {
   token: string;
   readonly ended: AbortController;
   renewAt: number;
+  /** The store's revision that the session's settings are at least as new as. */
+  revision?: string | null;
   renewal?: Promise<void>;
   timer?: ReturnType<typeof setTimeout>;
 }
 
 let current: SignIn | null = null;
+const resumptions = new Backoff(resumeSession);
 let lastTokenWrite: Promise<void> = Promise.resolve();
 
 /** Writes in turn, so a slow save cannot undo a logout. A failed save costs only a sign-in at the next launch. */
@@ -61,9 +66,11 @@ export function logOut(ending: Ending | null = null): void {
   const { token, ended, timer } = current;
   current = null;
   clearTimeout(timer);
+  resumptions.reset();
   storeToken(null);
   useSession.setState({ stage: 'signedOut', session: null, ending });
-  queryClient.clear();
+  forgetQueries();
+  forgetRevision();
   ended.abort();
   resetFilters();
   withDeadline(TIMEOUT_MS, [], (signal) => api.logOut({ token, signal })).catch(() => {});
@@ -77,11 +84,13 @@ export function endIfRefused(signIn: SignIn, error: unknown): void {
 
 async function exchangeToken(signIn: SignIn): Promise<void> {
   const hearPermissions = permissionsListener();
+  const { revision } = useRevision.getState();
   try {
     const session = await withDeadline(TIMEOUT_MS, [signIn.ended.signal], (signal) =>
       api.refresh({ token: signIn.token, signal }),
     );
     if (signIn !== current) throw new Cancelled();
+    signIn.revision = revision;
     adopt(signIn, session);
     hearPermissions(session.permissions);
   } catch (error) {
@@ -112,9 +121,11 @@ export async function signInWith(credentials: Credentials): Promise<void> {
 export async function resumeSession(): Promise<void> {
   const signIn = current;
   if (!signIn || useSession.getState().session) return;
-  useSession.setState({ stage: 'restoring' });
-  await renew(signIn).catch(() => {
-    if (signIn === current) useSession.setState({ stage: 'unreachable' });
+  useSession.setState(({ stage }) => ({ stage: stage === 'restoring' ? stage : 'retrying' }));
+  await renew(signIn).catch((error: unknown) => {
+    if (signIn !== current) return;
+    useSession.setState({ stage: 'unreachable' });
+    if (mayPass(error)) resumptions.schedule();
   });
 }
 

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
-import { type Day, dayAt, type DayRange, type Preset } from '../../domain/period';
+import { type Day, dayAt, type PeriodChoice, type Preset } from '../../domain/period';
 import type { ListName } from '../../domain/permissions';
 import type { Lookup, LookupKind } from '../../domain/records';
 import { savePreferences, usePreferences } from './preferences';
 import { useSession } from './session';
 
-export type PeriodChoice = Preset | DayRange;
+export type { PeriodChoice };
 
 export const STATUS_FILTERS = {
   stillOwed: ['partial', 'unpaid'],
@@ -68,4 +68,9 @@ export function filterList<List extends ListName>(list: List, change: Filters[Li
 
 export function clearListFilters(list: ListName): void {
   useFilters.setState({ [list]: {} });
+}
+
+/** Every debt, whatever its date: the list behind Overview's "Still owed". */
+export function filterToStillOwed(): void {
+  useFilters.setState({ invoices: { allDates: true, status: 'stillOwed' } });
 }

@@ -2,20 +2,12 @@ import type { Permission } from '../../domain/permissions';
 import { queryClient } from './queryClient';
 import { useSession } from './session';
 
-let asked = 0;
-let newestHeard = 0;
-
-/**
- * Call before a request. The listener that it returns takes the permissions in the reply, unless a
- * later request has already answered.
- */
+/** Call before a request. The listener that it returns takes the reply's permissions, unless they have changed since. */
 export function permissionsListener(): (permissions: Permission[]) => void {
-  const turn = ++asked;
+  const before = useSession.getState().session?.permissions;
   return (permissions) => {
     const { session } = useSession.getState();
-    if (!session || turn < newestHeard) return;
-    newestHeard = turn;
-    if (permissions.join() === session.permissions.join()) return;
+    if (!session || session.permissions !== before || permissions.join() === before.join()) return;
     useSession.setState({ session: { ...session, permissions } });
     // Permissions shape nearly every reply and rarely change, so the whole cache goes.
     void queryClient.resetQueries();

@@ -7,7 +7,7 @@ export type Ending = (typeof ENDINGS)[number];
 
 interface SessionState {
   /** `unreachable`: a stored token could not be checked, and is kept for another try. */
-  stage: 'restoring' | 'unreachable' | 'signedOut' | 'signedIn';
+  stage: 'restoring' | 'unreachable' | 'retrying' | 'signedOut' | 'signedIn';
   session: Session | null;
   ending: Ending | null;
 }

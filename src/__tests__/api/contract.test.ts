@@ -103,8 +103,8 @@ describe.each(['fake', 'real'])('the %s API', (name) => {
   });
 
   test('withholds what the account may not see, and says what it holds', async () => {
-    const onPermissions = jest.fn();
-    const clerk = { ...(await as(api, 'clerk')), onPermissions };
+    const onStanding = jest.fn();
+    const clerk = { ...(await as(api, 'clerk')), onStanding };
     expect(await api.invoice(clerk, '1042')).toMatchObject({
       paid: 40,
       remaining: 60,
@@ -112,9 +112,9 @@ describe.each(['fake', 'real'])('the %s API', (name) => {
       items: [{ unitCost: null }],
     });
     expect(await api.summary(clerk, APRIL)).toMatchObject({ totalPayments: null, totalExpenses: null });
-    expect(await api.lookups(clerk, 'method')).toEqual([]);
+    expect(await api.lookups(clerk, { kind: 'method' })).toEqual([]);
     expect(await refusal(api.expenses(clerk, {}))).toBe('no_permission');
-    expect(onPermissions.mock.calls).toEqual(Array(4).fill([['view_invoices']]));
+    expect(onStanding.mock.calls).toMatchObject(Array(4).fill([{ permissions: ['view_invoices'] }]));
   });
 
   test("does not find another store's record", async () => {
@@ -126,7 +126,7 @@ test('the fake and the real API give the same reply, field for field', async () 
   const requests = [
     ...['invoices', 'payments', 'expenses'].map((list) => [list, { limit: 100 }]),
     ...['1038', '1044', 'owed', 'refunded'].map((id) => ['invoice', id]),
-    ...['method', 'type', 'issuer'].map((kind) => ['lookups', kind]),
+    ...['method', 'type', 'issuer'].map((kind) => ['lookups', { kind }]),
     ['expense', 'e1'],
   ];
   for (const who of ['owner', 'manager', 'teller']) {

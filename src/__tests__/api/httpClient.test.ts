@@ -26,7 +26,7 @@ test.each([
   ['a missing figure', 200, JSON.stringify({ ...SUMMARY, totalPayments: undefined }), 'bad_reply'],
   ["a captive portal's page", 200, '<html>Wi-Fi sign-in</html>', 'bad_reply'],
   ["a proxy's 502", 502, 'Bad Gateway', 'server_error'],
-  ["a proxy's 401, which must not end the session", 401, 'Who are you?', 'server_error'],
+  ["a proxy's 401, which must not end the session", 401, 'Who are you?', 'blocked'],
 ])('%s is a failure, never a figure', async (_, status, body, failure) => {
   expect(await errorFrom((response) => response.writeHead(status).end(body))).toMatchObject({ failure });
 });

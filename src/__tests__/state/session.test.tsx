@@ -45,13 +45,13 @@ test('the token is renewed silently before it expires', async () => {
   expect(device.keychain).toEqual({ signIn: 'token-2' });
 });
 
-test('three simultaneous 401s make one refresh and three retries', async () => {
+test('simultaneous 401s share one refresh, and each is tried again', async () => {
   await app.startAs('owner', 'Payments');
   server.expireTokens();
   server.calls = [];
   await app.pick('Period', /This week/);
-  const thrice = ['summary', 'invoices', 'payments'];
-  expect(routes().sort()).toEqual([...thrice, 'refresh', ...thrice].sort());
+  const refused = ['summary', 'invoices', 'payments', 'paymentTotals'];
+  expect(routes().sort()).toEqual([...refused, 'refresh', ...refused].sort());
   expect(app.rows()).toHaveLength(1);
 });
 
@@ -142,7 +142,7 @@ describe('a permission taken away', () => {
     server.user('owner').permissions = ['view_expenses'];
     server.calls = [];
     await app.pullToRefresh();
-    expect(new Set(routes())).toEqual(new Set(['expenses', 'summary']));
+    expect(new Set(routes())).toEqual(new Set(['expenses', 'expenseTotals', 'summary', 'refresh']));
   });
 
   test('is not brought back by an older reply that arrives late', async () => {

@@ -1,232 +1,161 @@
-import { balanceOf } from '../../../domain/balance';
-import { sumExact, toAmount, toMeasure } from '../../../domain/money';
-import { commonPermissions, LIST_PERMISSION } from '../../../domain/permissions';
-import { foldForSearch, optionKey } from '../../../domain/text';
-import { checkStoreFile } from '../../../server/importing/checkStoreFile';
-import { instantOf } from '../../../server/importing/fields';
+import { createHash } from 'node:crypto';
+import { commonPermissions } from '../../../domain/permissions';
+import type { Credentials, Session } from '../../../domain/session';
 import { StoreClock } from '../../../server/StoreClock';
-import { ApiError } from '../../api/ApiClient';
+import { type ApiClient, ApiError, type Caller, type Failure, type Standing } from '../../api/ApiClient';
+import { type Account, type InputOf, type ReplyOf, type Route, ROUTES } from './fakeRoutes';
+import { imported, type Store, type StoreFile, type User } from './fakeStore';
 
-const sum = (records, field = 'amount') => sumExact(records.map((record) => record[field]));
-const position = ({ date, id }) => `${new Date(date).toISOString()} ${id}`;
-const newestFirst = (records) =>
-  [...records].sort((one, other) => (position(one) < position(other) ? 1 : -1));
-const optionOf = (record, kind) =>
-  kind === 'issuer' ? record.issuerId : record[kind] && optionKey(record[kind]);
+type AnyRoute = keyof ApiClient;
 
-/** A store file, with its dates as the API writes them. */
-function readStore(input) {
-  const file = checkStoreFile(input);
-  const clock = StoreClock.of(file.store.timeZone);
-  const dated = (record) => ({ ...record, date: clock.write(instantOf(record.date, clock)) });
-  const invoices = file.invoices.map((invoice) => ({
-    ...dated(invoice),
-    returns: invoice.returns.map(dated),
-    payments: invoice.payments.map((paid) => ({
-      ...dated(paid),
-      invoiceId: invoice.id,
-      invoiceNumber: invoice.number,
-    })),
-  }));
-  const payments = invoices.flatMap((invoice) => invoice.payments);
-  return { ...file.store, clock, users: file.users, invoices, payments, expenses: file.expenses.map(dated) };
+interface SignIn {
+  tin: string;
+  userId: string;
 }
 
-const showPayment = (payment) => ({ ...payment, amount: toAmount(payment.amount) });
-const showExpense = (expense) => ({ ...showPayment(expense), tax: toAmount(expense.tax) });
-const balance = (invoice) => balanceOf(invoice.total, sum(invoice.returns), sum(invoice.payments));
-
-function showInvoiceRow(invoice) {
-  const { id, number, date, customerName, total, payments, returns } = invoice;
-  const { remaining, status } = balance(invoice);
-  const figures = { total: toAmount(total), paid: toAmount(sum(payments)), remaining: toAmount(remaining) };
-  return { id, number, date, customerName, ...figures, status, hasReturns: returns.length > 0 };
+function standingOf({ store: { reportedAt, ...books }, permissions }: Account): Standing {
+  // Worked out at each reply, so that a test may also change a record in place.
+  const text = JSON.stringify(books, (_, value: unknown) =>
+    typeof value === 'bigint' ? String(value) : value,
+  );
+  const asOf = reportedAt === null ? null : StoreClock.of(books.timeZone).write(reportedAt);
+  return { permissions, revision: createHash('sha1').update(text).digest('hex'), asOf };
 }
-
-function showInvoice(invoice, may) {
-  return {
-    ...showInvoiceRow(invoice),
-    issuerName: invoice.issuerName,
-    subtotal: toAmount(invoice.subtotal),
-    taxTotal: toAmount(invoice.taxTotal),
-    returnedTotal: toAmount(sum(invoice.returns)),
-    overpaid: toAmount(balance(invoice).overpaid),
-    items: invoice.items.map((item) => ({
-      name: item.name,
-      ...Object.fromEntries(['qty', 'unitPrice', 'taxRate'].map((field) => [field, toMeasure(item[field])])),
-      ...Object.fromEntries(
-        ['discount', 'taxAmount', 'lineTotal'].map((field) => [field, toAmount(item[field])]),
-      ),
-      unitCost: may('view_costs') && item.unitCost !== null ? toMeasure(item.unitCost) : null,
-    })),
-    returns: invoice.returns.map((line) => ({ ...showPayment(line), qty: toMeasure(line.qty) })),
-    payments: may('view_payments') ? invoice.payments.map(showPayment) : [],
-  };
-}
-
-const within = (records, { from, to }) =>
-  records.filter(({ date }) => !from || (date >= from && date.slice(0, 10) <= to));
-
-function page(rows, request) {
-  const { cursor, limit = 25 } = request;
-  const rest = newestFirst(within(rows, request)).filter((row) => !cursor || position(row) < cursor);
-  return { items: rest.slice(0, limit), nextCursor: rest.length > limit ? position(rest[limit - 1]) : null };
-}
-
-function cashPage(rows, request) {
-  const matches = (row) =>
-    ['method', 'type', 'issuer'].every((kind) => !request[kind] || optionOf(row, kind) === request[kind]);
-  return page(rows.filter(matches), request);
-}
-
-function found(records, id) {
-  const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new ApiError('not_found');
-  return record;
-}
-
-const READS = {
-  summary({ store, may }, period) {
-    const tile = (list, figure) => (may(LIST_PERMISSION[list]) ? figure(within(store[list], period)) : null);
-    return {
-      period,
-      invoiceCount: tile('invoices', (records) => records.length),
-      totalInvoiced: tile('invoices', (records) => toAmount(sum(records, 'total'))),
-      totalPayments: tile('payments', (records) => toAmount(sum(records))),
-      totalExpenses: tile('expenses', (records) => toAmount(sum(records))),
-    };
-  },
-  invoices({ open }, request) {
-    const { q = '', status, hasReturns } = request;
-    const matches = (row) =>
-      [row.number, row.customerName ?? ''].some((text) => foldForSearch(text).includes(foldForSearch(q))) &&
-      (status?.includes(row.status) ?? true) &&
-      (hasReturns ?? row.hasReturns) === row.hasReturns;
-    return page(open('invoices').map(showInvoiceRow).filter(matches), request);
-  },
-  invoice: ({ open, may }, id) => showInvoice(found(open('invoices'), id), may),
-  payments: ({ open }, request) => cashPage(open('payments').map(showPayment), request),
-  expenses: ({ open }, request) => cashPage(open('expenses').map(showExpense), request),
-  expense: ({ open }, id) => showExpense(found(open('expenses'), id)),
-  lookups({ store, may }, kind) {
-    const records = ['payments', 'expenses'].flatMap((list) =>
-      may(LIST_PERMISSION[list]) ? store[list] : [],
-    );
-    const labels = newestFirst(records)
-      .reverse()
-      .map((record) => [optionOf(record, kind), record[kind] ?? record.issuerName]);
-    const options = [...new Map(labels)].filter(([id]) => id).map(([id, label]) => ({ id, label, kind }));
-    return options.sort((one, other) => one.label.localeCompare(other.label));
-  },
-};
 
 /**
- * Stands in for the server. `client` is an ApiClient that answers from store files; the rest of the
- * class makes it refuse, dawdle or drop off the network. It ignores abort signals on purpose, so
- * that a late reply really does arrive.
+ * Stands in for the server. `client` answers from store files; the rest of the class makes it refuse, dawdle
+ * or drop off the network. It ignores abort signals on purpose, so that a late reply really does arrive.
  */
 export class FakeServer {
-  client = Object.fromEntries(
-    ['health', 'signIn', 'refresh', 'logOut', ...Object.keys(READS)].map((route) => [
-      route,
-      (...args) => this.answer(route, ...args),
-    ]),
-  );
+  readonly client: ApiClient = {
+    health: () => this.answer('health', undefined, () => {}),
+    signIn: (_, credentials) =>
+      this.answer('signIn', credentials, () => this.issue(this.checkCredentials(credentials))),
+    refresh: (caller) => this.answer('refresh', undefined, () => this.issue(this.grantOf(caller).signIn)),
+    logOut: (caller) => this.answer('logOut', undefined, () => this.end(this.grantOf(caller).signIn)),
+    summary: this.dataRoute('summary'),
+    invoices: this.dataRoute('invoices'),
+    invoiceTotals: this.dataRoute('invoiceTotals'),
+    invoice: this.dataRoute('invoice'),
+    payments: this.dataRoute('payments'),
+    paymentTotals: this.dataRoute('paymentTotals'),
+    expenses: this.dataRoute('expenses'),
+    expenseTotals: this.dataRoute('expenseTotals'),
+    expense: this.dataRoute('expense'),
+    lookups: this.dataRoute('lookups'),
+  };
 
-  reset(storeFiles) {
-    this.stores = storeFiles.map(readStore);
-    this.tokens = new Map();
-    this.issued = 0;
-    this.calls = [];
-    this.troubles = [];
-    this.offline = false;
+  calls: { route: AnyRoute; input: unknown }[] = [];
+  tokens = new Map<string, { signIn: SignIn; readsUntil: number }>();
+  offline = false;
+  /** While set, every request fails with this. */
+  outage: Failure | null = null;
+  private stores = new Map<string, Store>();
+  private troubles: { route: AnyRoute; error?: ApiError; delay?: number }[] = [];
+  private issued = 0;
+
+  reset(files: StoreFile[]): void {
+    Object.assign(this, { calls: [], offline: false, outage: null, troubles: [], issued: 0 });
+    this.tokens.clear();
+    this.stores.clear();
+    for (const file of files) this.load(file);
+  }
+
+  /** Imports a store file. */
+  load(file: StoreFile): void {
+    this.stores.set(file.store.tin, imported(this.stores.get(file.store.tin), file));
   }
 
   /** The arguments of each call to a route so far. */
-  asked(route) {
+  asked(route: AnyRoute): unknown[] {
     return this.calls.filter((call) => call.route === route).map(({ input }) => input);
   }
 
-  failNext(route, failure, retryAfterSeconds) {
+  failNext(route: AnyRoute, failure: Failure, retryAfterSeconds?: number): void {
     this.troubles.push({ route, error: new ApiError(failure, retryAfterSeconds) });
   }
 
-  delayNext(route, delay) {
+  delayNext(route: AnyRoute, delay: number): void {
     this.troubles.push({ route, delay });
   }
 
   /** Makes every token answer 401 until it is refreshed. */
-  expireTokens() {
+  expireTokens(): void {
     for (const grant of this.tokens.values()) grant.readsUntil = 0;
   }
 
-  store(tin = '1234') {
-    return this.stores.find((store) => store.tin === tin);
+  store(tin = '1234'): Store {
+    const store = this.stores.get(tin);
+    if (!store) throw new ApiError('store_not_found');
+    return store;
   }
 
-  user(id) {
-    return this.store().users.find((user) => user.id === id);
+  user(id: string, tin?: string): User {
+    const user = this.store(tin).users.find((known) => known.id === id);
+    if (!user) throw new ApiError('unauthorized');
+    return user;
   }
 
-  async answer(route, caller, input) {
+  /** The reply is made at once, and a delay holds it up on its way back. */
+  private async answer<Reply>(route: AnyRoute, input: unknown, respond: () => Reply): Promise<Reply> {
     this.calls.push({ route, input });
     if (this.offline) throw new ApiError('network');
+    if (this.outage) throw new ApiError(this.outage);
     const index = this.troubles.findIndex((trouble) => trouble.route === route);
-    const [{ error, delay } = {}] = index < 0 ? [] : this.troubles.splice(index, 1);
-    if (error) throw error;
-    const heard = [];
+    const [trouble] = index < 0 ? [] : this.troubles.splice(index, 1);
+    if (trouble?.error) throw trouble.error;
     try {
-      return this.respond(route, caller.token, input, (permissions) => heard.push(permissions));
+      return respond();
     } finally {
-      await (delay && new Promise((resolve) => setTimeout(resolve, delay)));
-      for (const permissions of heard) caller.onPermissions?.(permissions);
+      await (trouble?.delay && new Promise((resolve) => setTimeout(resolve, trouble.delay)));
     }
   }
 
-  respond(route, token, input, announce) {
-    if (route === 'health') return undefined;
-    if (route === 'signIn') return this.issue(this.checkCredentials(input));
-    const grant = this.tokens.get(token);
-    if (!grant || (READS[route] && grant.readsUntil <= Date.now())) throw new ApiError('unauthorized');
-    if (route === 'refresh') return this.issue(grant.account);
-    if (route === 'logOut') {
-      for (const [other, { account }] of this.tokens)
-        if (account === grant.account) this.tokens.delete(other);
-      return undefined;
-    }
-    const permissions = this.admit(grant.account);
-    announce(permissions);
-    const { store } = grant.account;
-    const may = (permission) => permissions.includes(permission);
-    const open = (list) => {
-      if (!may(LIST_PERMISSION[list])) throw new ApiError('no_permission');
-      return store[list];
+  private dataRoute<Name extends Route>(
+    route: Name,
+  ): (caller: Caller, input: InputOf<Name>) => Promise<ReplyOf<Name>> {
+    return (caller, input) => {
+      let standing: Standing | undefined;
+      return this.answer(route, input, () => {
+        const { signIn, readsUntil } = this.grantOf(caller);
+        if (readsUntil <= Date.now()) throw new ApiError('unauthorized');
+        const account = this.admit(signIn);
+        standing = standingOf(account);
+        return ROUTES[route](account, input);
+      }).finally(() => standing && caller.onStanding?.(standing));
     };
-    return READS[route]({ store, may, open }, input);
   }
 
-  checkCredentials({ tin, email, password }) {
-    const store = this.store(tin);
-    if (!store) throw new ApiError('store_not_found');
-    const user = store.users.find(
+  private grantOf({ token = '' }: Caller): { signIn: SignIn; readsUntil: number } {
+    const grant = this.tokens.get(token);
+    if (!grant) throw new ApiError('unauthorized');
+    return grant;
+  }
+
+  private end(ended: SignIn): void {
+    for (const [token, { signIn }] of this.tokens) if (signIn === ended) this.tokens.delete(token);
+  }
+
+  private checkCredentials({ tin, email, password }: Credentials): SignIn {
+    const user = this.store(tin).users.find(
       (known) => known.email === email.trim().toLowerCase() && known.password === password,
     );
     if (!user) throw new ApiError('invalid_credentials');
-    return { store, user };
+    return { tin, userId: user.id };
   }
 
-  admit({ store, user }) {
+  private admit({ tin, userId }: SignIn): Account & { user: User } {
+    const [store, user] = [this.store(tin), this.user(userId, tin)];
     if (!store.mobileAccess) throw new ApiError('mobile_disabled');
     if (!user.active) throw new ApiError('inactive');
-    return commonPermissions(user.permissions, store.accessLevel);
+    return { store, user, permissions: commonPermissions(user.permissions, store.accessLevel) };
   }
 
-  issue(account) {
-    const { store, user } = account;
-    const permissions = this.admit(account);
+  private issue(signIn: SignIn): Session {
+    const { store, user, permissions } = this.admit(signIn);
     const idToken = `token-${++this.issued}`;
     const readsUntil = Date.now() + 3_600_000;
-    this.tokens.set(idToken, { account, readsUntil });
+    this.tokens.set(idToken, { signIn, readsUntil });
     return {
       storeTin: store.tin,
       storeName: store.name,
@@ -237,7 +166,7 @@ export class FakeServer {
       idToken,
       expiresAt: new Date(readsUntil).toISOString(),
       currency: store.currency,
-      utcOffsetMinutes: store.clock.offsetMinutesAt(Date.now()),
+      utcOffsetMinutes: StoreClock.of(store.timeZone).offsetMinutesAt(Date.now()),
       weekStartsOn: store.weekStartsOn,
     };
   }

@@ -145,7 +145,8 @@ export const loadedIds = () => list().data?.map(({ id }) => id) ?? [];
 
 /** There is no layout here, so the test says which row has scrolled into view. */
 export async function scrollTo(index) {
-  await act(async () => list().onViewableItemsChanged({ viewableItems: [{ key: loadedIds().at(index) }] }));
+  const viewableItems = [{ index: index < 0 ? loadedIds().length + index : index }];
+  await act(async () => list().onViewableItemsChanged({ viewableItems }));
   await wait();
 }
 

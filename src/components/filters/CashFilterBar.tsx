@@ -30,7 +30,7 @@ function LookupOptions({
   const t = useTranslate();
   const { name } = useFormats();
   const chosen = useFilters((filters) => filters[list][kind]);
-  const lookups = useLookups(kind);
+  const lookups = useLookups(kind, list);
   const options = lookups.data?.map(({ id, label }) => ({ value: id, label: name(label) })) ?? [];
   return (
     <OptionList

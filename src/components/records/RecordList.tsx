@@ -22,8 +22,6 @@ interface RecordListProps<Item> {
   empty: ReactNode;
 }
 
-const keyOf = ({ id }: { id: string }): string => id;
-
 /** Every list of records, with its loading, empty, no-permission, offline and retry states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
   const { list, Row, refresh, header, title, empty } = props;
@@ -44,9 +42,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       {...useScrollProps(refresh)}
       ref={view}
       data={data}
-      keyExtractor={keyOf}
       renderItem={renderItem}
-      onViewableItemsChanged={useNextPage(data, paging)}
+      {...useNextPage(data, paging)}
       windowSize={7}
       automaticallyAdjustKeyboardInsets
       // Android would otherwise detach the search box, and its keyboard, when it scrolls out of view.

@@ -1,0 +1,27 @@
+import type { Day } from '../../domain/period';
+import { retryInView } from '../state/queryClient';
+import { useRevision } from '../state/revision';
+import type { Remote } from './remote';
+import { useOnline } from './useOnline';
+
+/** Why a screen's figures may be old, for the one slot under its header. */
+export type Notice =
+  | { kind: 'offline'; showsData: boolean }
+  | { kind: 'failed'; retrying: boolean; retry: () => void }
+  | { kind: 'noUpdate'; since: string }
+  | { kind: 'updating' };
+
+const retry = (): void => retryInView(Boolean);
+
+/** The gravest notice for a screen that shows `parts`, up to `lastDay` or else for all dates. */
+export function useNotice(parts: Remote<unknown>[], lastDay?: Day): Notice | null {
+  const online = useOnline();
+  const since = useRevision(({ silentSince }) => silentSince);
+  const shown = parts.filter(({ data }) => data !== undefined);
+  const failed = shown.filter(({ gap }) => gap === 'failed');
+  if (!online) return { kind: 'offline', showsData: shown.length > 0 };
+  if (failed.length > 0) return { kind: 'failed', retrying: failed.some(({ retrying }) => retrying), retry };
+  // A date on the wire starts with the store's day.
+  if (since && (!lastDay || lastDay >= since.slice(0, 10))) return { kind: 'noUpdate', since };
+  return shown.some(({ outdated }) => outdated) ? { kind: 'updating' } : null;
+}
