@@ -29,6 +29,17 @@ export function parseExact(text: string): Exact | null {
     : divideRounding(BigInt(digits), 10n ** BigInt(-shift));
 }
 
+export const ONE: Exact = 10n ** BigInt(PLACES);
+
+export function multiplyExact(one: Exact, other: Exact): Exact {
+  return divideRounding(one * other, ONE);
+}
+
+/** `divisor` is not 0. */
+export function divideExact(value: Exact, divisor: Exact): Exact {
+  return divideRounding((divisor < 0n ? -value : value) * ONE, magnitude(divisor));
+}
+
 export function sumExact(values: readonly Exact[]): Exact {
   return values.reduce((sum, value) => sum + value, 0n);
 }
