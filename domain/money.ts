@@ -7,6 +7,9 @@ const DECIMAL = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d{1,3}))?$/i;
 /** Ten trillion: under it, an amount with 2 decimals survives as a JSON number. */
 export const AMOUNT_LIMIT: Exact = 10n ** 17n;
 
+/** Thirty trillion, for each of a store's lists: a figure joins at most two, and a JSON number holds cents to seventy. */
+export const SUM_LIMIT: Exact = 3n * AMOUNT_LIMIT;
+
 export function magnitude(value: bigint): bigint {
   return value < 0n ? -value : value;
 }

@@ -25,17 +25,11 @@ function checkRange({ from, to }: Partial<DayRange>, context: z.RefinementCtx): 
 
 export const summaryQuerySchema = z.object({ from: daySchema, to: daySchema }).superRefine(checkRange);
 
-const listQuerySchema = z
-  .object({
-    from: daySchema.optional(),
-    to: daySchema.optional(),
-    cursor: z.string().max(2000).optional(),
-    limit: z.coerce.number().int().min(1).max(100).default(PAGE_SIZE),
-  })
+const periodSchema = z
+  .object({ from: daySchema.optional(), to: daySchema.optional() })
   .superRefine(checkRange);
-export type ListQuery = z.infer<typeof listQuerySchema>;
 
-export const invoiceQuerySchema = listQuerySchema.safeExtend({
+export const invoiceFiltersSchema = periodSchema.safeExtend({
   q: z.string().max(MAX_SEARCH_LENGTH).optional(),
   status: z
     .string()
@@ -50,15 +44,28 @@ export const invoiceQuerySchema = listQuerySchema.safeExtend({
     .transform((text) => text === 'true')
     .optional(),
 });
-export type InvoiceQuery = z.infer<typeof invoiceQuerySchema>;
+export type InvoiceFilters = z.infer<typeof invoiceFiltersSchema>;
 
 const optionSchema = z.string().max(400).optional();
 
-export const paymentQuerySchema = listQuerySchema.safeExtend({ method: optionSchema, issuer: optionSchema });
-export type PaymentQuery = z.infer<typeof paymentQuerySchema>;
+export const paymentFiltersSchema = periodSchema.safeExtend({ method: optionSchema, issuer: optionSchema });
+export const expenseFiltersSchema = paymentFiltersSchema.safeExtend({ type: optionSchema });
+export type CashFilters = z.infer<typeof expenseFiltersSchema>;
 
-export const expenseQuerySchema = paymentQuerySchema.safeExtend({ type: optionSchema });
-export type ExpenseQuery = z.infer<typeof expenseQuerySchema>;
+const paging = {
+  cursor: z.string().max(4000).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(PAGE_SIZE),
+};
+export type ListQuery = Partial<DayRange> & { cursor?: string; limit: number };
 
-export const lookupQuerySchema = z.object({ kind: z.enum(LOOKUP_KINDS) });
+export const invoiceQuerySchema = invoiceFiltersSchema.safeExtend(paging);
+export const paymentQuerySchema = paymentFiltersSchema.safeExtend(paging);
+export const expenseQuerySchema = expenseFiltersSchema.safeExtend(paging);
+
+export const lookupQuerySchema = z.object({
+  kind: z.enum(LOOKUP_KINDS),
+  list: z.enum(['payments', 'expenses']).optional(),
+});
+export type LookupQuery = z.infer<typeof lookupQuerySchema>;
+
 export const recordPathSchema = z.object({ id: z.string() });

@@ -8,6 +8,11 @@ export const summarySchema = z.object({
   period: z.object({ from: z.iso.date(), to: z.iso.date() }),
   invoiceCount: z.int().nullable(),
   totalInvoiced: z.number().nullable(),
+  totalReturned: z.number().nullable(),
+  netInvoiced: z.number().nullable(),
+  /** These two are of all dates, whatever the period. */
+  owingCount: z.int().nullable(),
+  totalOwed: z.number().nullable(),
   totalPayments: z.number().nullable(),
   totalExpenses: z.number().nullable(),
 });
@@ -43,6 +48,7 @@ export const invoiceSummarySchema = z.object({
   total: z.number(),
   paid: z.number(),
   remaining: z.number(),
+  overpaid: z.number(),
   status: z.enum(STATUSES),
   hasReturns: z.boolean(),
 });
@@ -68,12 +74,19 @@ const returnLineSchema = z.object({
 });
 export type ReturnLine = z.infer<typeof returnLineSchema>;
 
+const invoiceLinkSchema = z.object({ id: z.string(), number: z.string() });
+const creditNoteLinkSchema = invoiceLinkSchema.extend({ date: dateSchema, amount: z.number() });
+export type CreditNoteLink = z.infer<typeof creditNoteLinkSchema>;
+
 export const invoiceSchema = invoiceSummarySchema.extend({
   issuerName: z.string(),
   subtotal: z.number(),
   taxTotal: z.number(),
+  taxIncluded: z.boolean(),
+  adjustment: z.number(),
   returnedTotal: z.number(),
-  overpaid: z.number(),
+  creditFor: invoiceLinkSchema.nullable(),
+  creditNotes: z.array(creditNoteLinkSchema),
   items: z.array(invoiceItemSchema),
   returns: z.array(returnLineSchema),
   payments: z.array(paymentSchema),

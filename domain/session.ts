@@ -1,11 +1,15 @@
 import * as z from 'zod';
 import { WEEKDAYS } from './period';
 import { PERMISSIONS } from './permissions';
+import { unmarked } from './text';
 
-export const tinSchema = z.string().regex(/^[0-9]{4}$/, 'must be exactly 4 digits');
+export const tinSchema = z
+  .string()
+  .overwrite(unmarked)
+  .regex(/^[0-9]{4}$/, 'must be exactly 4 digits');
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(unmarked)
   .toLowerCase()
   .max(254, { error: 'is too long for an email address', abort: true })
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'must be an email address');

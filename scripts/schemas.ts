@@ -7,7 +7,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { version } from '../package.json';
 import { createApi } from '../server/http/api';
-import { storeFileSchema } from '../server/importing/storeFile';
+import { storeFileSchema } from '../server/storeFile/schema';
 
 async function describeApi(): Promise<object> {
   const folder = mkdtempSync(join(tmpdir(), 'store-companion-schemas-'));

@@ -1,5 +1,10 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { DAY_MS, MINUTE_MS } from '../domain/period';
+import { DAY_MS, dayNumber, type DayRange, MINUTE_MS } from '../domain/period';
+
+export interface Span {
+  since: number;
+  until: number;
+}
 
 const REMEMBERED_DAYS = 20_000;
 const clocks = new Map<string, StoreClock>();
@@ -33,6 +38,14 @@ export class StoreClock {
 
   startOfDay(day: number): number {
     return this.instantOf(day * DAY_MS);
+  }
+
+  /** The instants of these days: from `since` up to, not including, `until`. With no days, all of time. */
+  span({ from, to }: Partial<DayRange>): Span {
+    return {
+      since: from ? this.startOfDay(dayNumber(from)) : Number.MIN_SAFE_INTEGER,
+      until: to ? this.startOfDay(dayNumber(to) + 1) : Number.MAX_SAFE_INTEGER,
+    };
   }
 
   dayOf(instant: number): number {

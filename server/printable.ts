@@ -18,3 +18,11 @@ export function quoted(value: unknown): string {
 export function counted(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+const SHOWN_NAMES = 20;
+
+/** Values from a file, quoted and joined. A long list is cut short. */
+export function listed(values: readonly string[]): string {
+  const rest = values.length - SHOWN_NAMES;
+  return values.slice(0, SHOWN_NAMES).map(quoted).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}

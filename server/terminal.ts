@@ -7,9 +7,11 @@ export function onTerminal(): boolean {
 }
 
 /** Puts a question to the person at the terminal. Ctrl+C ends the command. */
-export async function ask<Answer>(question: (prompts: Prompts) => Promise<Answer | symbol>): Promise<Answer> {
+export async function ask<Answer>(
+  question: (prompts: Prompts) => Promise<Answer>,
+): Promise<Exclude<Answer, symbol>> {
   const prompts = await import('@clack/prompts');
   const answer = await question(prompts);
   if (prompts.isCancel(answer)) throw new Fault('Cancelled.');
-  return answer as Answer;
+  return answer as Exclude<Answer, symbol>;
 }

@@ -5,6 +5,7 @@ import type { Credentials, Session } from '../../domain/session';
 import { Refusal } from '../Refusal';
 import { type Account, admit, findLogin } from './accounts';
 import { AttemptLimiter } from './AttemptLimiter';
+import { networkOf } from './networkOf';
 import { type IssuedToken, Tokens } from './tokens';
 
 /** Decides who a request comes from: sign-in, refresh, logout and the check on each read. */
@@ -24,13 +25,12 @@ export class Gate {
   }
 
   async signIn({ tin, email, password }: Credentials, address: string): Promise<Session> {
-    const giveBack = this.attempts.count(address, `${tin} ${email}`);
+    const giveBack = this.attempts.count(networkOf(address), `${tin} ${email}`);
     const login = findLogin(this.records, tin, email);
     const matches = await verify(login?.passwordHash ?? this.decoyHash, password);
     if (!login || !matches) throw new Refusal('invalid_credentials', 'Wrong email or password.');
-    const account = admit(this.records, login.holder);
     giveBack();
-    return this.sessionOf(account, this.tokens.start(login.holder));
+    return this.sessionOf(admit(this.records, login.holder), this.tokens.start(login.holder));
   }
 
   refresh(token: string): Session {

@@ -1,9 +1,11 @@
 import type { Database } from 'better-sqlite3';
+import { sql } from 'kysely';
 import type { Weekday } from '../../domain/period';
 import { commonPermissions, type Permission } from '../../domain/permissions';
-import { queries, statement } from '../database/statement';
+import { prepared, queries, type Slot } from '../database/statement';
 import { Refusal } from '../Refusal';
 import { StoreClock } from '../StoreClock';
+import { suspended, WHOLE_STORE } from './suspensions';
 
 /** A user in their store, as the database has them now. */
 export interface Account {
@@ -16,6 +18,9 @@ export interface Account {
   email: string;
   role: string;
   permissions: Permission[];
+  revision: string;
+  /** The instant up to which the back office has reported. */
+  asOf: number | null;
 }
 
 /** Whom a token was issued to, and under which password. */
@@ -25,23 +30,26 @@ export interface Holder {
   credential: string;
 }
 
-const selectLogin = statement(({ tin, email }: { tin: string; email: string }) =>
+const selectLogin = prepared((slot: Slot<{ tin: string; email: string }>) =>
   queries
     .selectFrom('stores')
-    .leftJoin('users', (join) => join.onRef('users.tin', '=', 'stores.tin').on('users.email', '=', email))
+    .leftJoin('users', (join) =>
+      join.onRef('users.tin', '=', 'stores.tin').on('users.email', '=', slot('email')),
+    )
     .select(['users.id', 'password_hash', 'credential'])
-    .where('stores.tin', '=', tin),
+    .where('stores.tin', '=', slot('tin')),
 );
 
-const selectAccount = statement(({ tin, user_id, credential }: Holder) =>
+const selectAccount = prepared((slot: Slot<Holder>) =>
   queries
     .selectFrom('users')
     .innerJoin('stores', 'stores.tin', 'users.tin')
     .select(['name', 'currency', 'time_zone', 'week_starts_on', 'mobile_access', 'access_level'])
-    .select(['email', 'role', 'active', 'permissions'])
-    .where('users.tin', '=', tin)
-    .where('users.id', '=', user_id)
-    .where('credential', '=', credential),
+    .select(['revision', 'as_of', 'email', 'role', 'active', 'permissions'])
+    .select([suspended(WHOLE_STORE).as('store_suspended'), suspended(sql.ref('users.email')).as('suspended')])
+    .where('users.tin', '=', slot('tin'))
+    .where('users.id', '=', slot('user_id'))
+    .where(slot.equal('credential')),
 );
 
 /** The user who has this email, or null. Refuses an unknown store. */
@@ -60,9 +68,9 @@ export function findLogin(
 export function admit(db: Database, holder: Holder): Account {
   const [row] = selectAccount(db, holder);
   if (!row) throw new Refusal('unauthorized', 'This sign-in has ended.');
-  if (!row.mobile_access)
+  if (!row.mobile_access || row.store_suspended)
     throw new Refusal('mobile_disabled', 'Mobile access is not enabled for this store.');
-  if (!row.active) throw new Refusal('inactive', 'This account is inactive.');
+  if (!row.active || row.suspended) throw new Refusal('inactive', 'This account is inactive.');
   return {
     tin: holder.tin,
     storeName: row.name,
@@ -73,5 +81,7 @@ export function admit(db: Database, holder: Holder): Account {
     email: row.email,
     role: row.role,
     permissions: commonPermissions(row.permissions.split(','), row.access_level.split(',')),
+    revision: row.revision,
+    asOf: row.as_of === null ? null : Number(row.as_of),
   };
 }

@@ -1,8 +1,7 @@
 import { hash as digest, randomBytes, randomUUID } from 'node:crypto';
 import type { Database } from 'better-sqlite3';
 import { DAY_MS, MINUTE_MS } from '../../domain/period';
-import { insertion, queries, statement } from '../database/statement';
-import type { Bound } from '../database/tables';
+import { insertion, prepared, queries, type Slot } from '../database/statement';
 import { Refusal } from '../Refusal';
 import type { Holder } from './accounts';
 
@@ -25,24 +24,26 @@ export interface KnownToken {
 
 const insertToken = insertion('tokens');
 
-const selectToken = statement(({ hash }: { hash: string }) =>
+const selectToken = prepared((slot: Slot<{ hash: string }>) =>
   queries
     .selectFrom('tokens')
     .select(['sign_in', 'tin', 'user_id', 'credential', 'reads_until', 'refreshes_until'])
-    .where('hash', '=', hash),
+    .where(slot.equal('hash')),
 );
 
-const setReadsUntil = statement(({ hash, until }: { hash: string; until: number }) =>
-  queries.updateTable('tokens').set({ reads_until: until }).where('hash', '=', hash),
+const setReadsUntil = prepared((slot: Slot<{ hash: string; until: number }>) =>
+  queries
+    .updateTable('tokens')
+    .set({ reads_until: slot('until') })
+    .where(slot.equal('hash')),
 );
 
-const deleteSignIn = statement(({ signIn, keep }: { signIn: string; keep?: string }) => {
-  const all = queries.deleteFrom('tokens').where('sign_in', '=', signIn);
-  return keep === undefined ? all : all.where('hash', '!=', keep);
-});
+const deleteSignIn = prepared((slot: Slot<{ sign_in: string; keep: string | null }>) =>
+  queries.deleteFrom('tokens').where(slot.equal('sign_in')).where('hash', 'is not', slot('keep')),
+);
 
-const deleteSpent = statement(({ now }: { now: Bound }) =>
-  queries.deleteFrom('tokens').where('refreshes_until', '<=', now),
+const deleteSpent = prepared((slot: Slot<{ now: bigint }>) =>
+  queries.deleteFrom('tokens').where('refreshes_until', '<=', slot('now')),
 );
 
 /** Tokens, stored as hashes. A sign-in holds two at most: the current and the previous. */
@@ -75,7 +76,7 @@ export class Tokens {
   rotate({ hash, signIn, holder, readsUntil }: KnownToken): IssuedToken {
     return this.db
       .transaction(() => {
-        deleteSignIn(this.db, { signIn, keep: hash });
+        deleteSignIn(this.db, { sign_in: signIn, keep: hash });
         setReadsUntil(this.db, { hash, until: Math.min(readsUntil, this.now() + GRACE_MS) });
         return this.issue(signIn, holder);
       })
@@ -83,7 +84,7 @@ export class Tokens {
   }
 
   end({ signIn }: KnownToken): void {
-    deleteSignIn(this.db, { signIn });
+    deleteSignIn(this.db, { sign_in: signIn, keep: null });
   }
 
   private issue(signIn: string, holder: Holder): IssuedToken {

@@ -1,4 +1,5 @@
 import { type Compilable, type CreateTableBuilder, sql } from 'kysely';
+import { FORMAT_2 } from './format2';
 import { queries } from './statement';
 
 /** The steps from one format to the next. A released migration is never edited: add another. */
@@ -122,6 +123,7 @@ export const RECORD_MIGRATIONS: Migration[] = [
     }),
     ...pinnedStatistics(),
   ],
+  FORMAT_2,
 ];
 
 export const TOKEN_MIGRATIONS: Migration[] = [

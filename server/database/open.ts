@@ -2,10 +2,12 @@ import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
 import { codeOf, Fault, messageOf } from '../Fault';
+import { printable } from '../printable';
+import { carryOver } from './carryOver';
 import { type Migration, RECORD_MIGRATIONS, TOKEN_MIGRATIONS } from './migrations';
 
 /** An import queues behind another for this long. Readers never wait. */
-const LOCK_WAIT_MS = 30 * 60_000;
+export const LOCK_WAIT_MS = 30 * 60_000;
 
 const formatOf = (db: Database): number => Number(db.pragma('user_version', { simple: true }));
 
@@ -27,6 +29,7 @@ function migrate(db: Database, migrations: Migration[]): void {
   if (formatOf(db) === migrations.length) return;
   db.transaction(() => {
     for (const step of migrations.slice(formatOf(db)).flat()) db.exec(step.compile().sql);
+    carryOver(db);
     db.pragma(`user_version = ${migrations.length}`);
   }).immediate();
 }
@@ -43,7 +46,7 @@ function switchToWal(db: Database): void {
   }
 }
 
-function open(path: string, migrations: Migration[]): Database {
+function open(path: string, migrations: Migration[], trial: boolean): Database {
   let db: Database | undefined;
   try {
     mkdirSync(dirname(path), { recursive: true });
@@ -52,19 +55,21 @@ function open(path: string, migrations: Migration[]): Database {
     switchToWal(db);
     db.pragma('synchronous = FULL');
     db.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
+    if (trial) db.exec('begin immediate');
     migrate(db, migrations);
     return db;
   } catch (error) {
     db?.close();
-    throw new Fault(`Cannot open the database ${path}: ${messageOf(error)}`);
+    throw new Fault(`Cannot open the database ${printable(path)}: ${messageOf(error)}`);
   }
 }
 
-export function openRecords(path: string): Database {
-  return open(path, RECORD_MIGRATIONS);
+/** On trial, all that is done to it, a migration too, is undone when it closes. */
+export function openRecords(path: string, { trial = false }: { trial?: boolean } = {}): Database {
+  return open(path, RECORD_MIGRATIONS, trial);
 }
 
 /** Tokens have a file of their own, so that a sign-in never waits for an import's write lock. */
 export function openTokens(recordsPath: string): Database {
-  return open(`${recordsPath}.tokens`, TOKEN_MIGRATIONS);
+  return open(`${recordsPath}.tokens`, TOKEN_MIGRATIONS, false);
 }

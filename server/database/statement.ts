@@ -1,17 +1,20 @@
 import type { Database, Statement } from 'better-sqlite3';
 import {
   type Compilable,
+  DummyDriver,
   type Insertable,
   type InsertObject,
-  DummyDriver,
   Kysely,
+  type RawBuilder,
+  sql,
+  type SqlBool,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
 import type { Tables } from './tables';
 
-/** Writes SQL, and is connected to nothing: `statement` runs what it writes. */
+/** Writes SQL, and is connected to nothing: the functions below run what it writes. */
 export const queries = new Kysely<Tables>({
   dialect: {
     createAdapter: () => new SqliteAdapter(),
@@ -21,75 +24,89 @@ export const queries = new Kysely<Tables>({
   },
 });
 
-type Bindings = Record<string, unknown>;
+const statements = new WeakMap<Database, Map<string, Statement<unknown[]>>>();
 
-/** Stands for an argument while a query is compiled. */
-class Slot {
-  constructor(readonly read: (args: Bindings) => unknown) {}
+function statementFor(db: Database, text: string): Statement<unknown[]> {
+  let known = statements.get(db);
+  if (!known) statements.set(db, (known = new Map()));
+  let statement = known.get(text);
+  if (!statement) known.set(text, (statement = db.prepare(text)));
+  return statement;
 }
 
-interface Prepared {
-  compiled: Statement<unknown[]>;
-  parameters: readonly unknown[];
+function run<Row>(db: Database, text: string, values: readonly unknown[]): Row[] {
+  const statement = statementFor(db, text);
+  if (statement.reader) return statement.all(...values) as Row[];
+  statement.run(...values);
+  return [];
 }
 
-function shapeOf(args: Bindings): string {
-  let shape = '';
-  for (const name in args) {
-    const value = args[name];
-    if (value !== undefined) shape += Array.isArray(value) ? `${name}[${value.length}]` : `${name},`;
-  }
-  return shape;
+/** Runs a query that was built from real values, and so may branch on them. */
+export function rowsOf<Row>(db: Database, query: Compilable<Row>): Row[] {
+  const { sql: text, parameters } = query.compile();
+  return run(db, text, parameters);
 }
 
-function slotsFor(args: Bindings): Bindings {
-  const slots: Bindings = {};
-  for (const [name, value] of Object.entries(args)) {
-    if (Array.isArray(value))
-      slots[name] = value.map((_, at) => new Slot((given) => (given[name] as unknown[])[at]));
-    else if (value !== undefined) slots[name] = new Slot((given) => given[name]);
-  }
-  return slots;
+export function execute(db: Database, query: Compilable): void {
+  rowsOf(db, query);
 }
 
-/**
- * A query that is compiled and prepared once for each shape of its arguments, since that costs more
- * than running it. `build` is handed placeholders: it may ask whether an argument is undefined and
- * how long an array is, but must not read a value.
- */
-export function statement<Args extends object, Row>(
-  build: (args: Args) => Compilable<Row>,
-  shapeOfArgs: (args: Bindings) => string = shapeOf,
+/** Like `rowsOf`, a row at a time. The database takes no write until the loop has ended. */
+export function eachRowOf<Row>(db: Database, query: Compilable<Row>): Iterable<Row> {
+  const { sql: text, parameters } = query.compile();
+  return statementFor(db, text).iterate(...parameters) as Iterable<Row>;
+}
+
+/** What SQLite binds. A flag, a list or an optional argument asks for a branch, and so for `rowsOf`. */
+type Bindable<Args> = { [Name in keyof Args]-?: string | number | bigint | null };
+
+/** Names the arguments of a prepared query. It gives SQL, never a value. */
+export interface Slot<Args> {
+  <Name extends keyof Args & string>(name: Name): RawBuilder<Args[Name]>;
+  /** Each of these columns equals the argument of its name. */
+  equal: (...names: (keyof Args & string)[]) => RawBuilder<SqlBool>;
+}
+
+class Placeholder {
+  constructor(readonly name: string) {}
+}
+
+const placeholder = <Value>(name: string): RawBuilder<Value> => sql`${new Placeholder(name)}`;
+const equal = (...names: string[]): RawBuilder<SqlBool> =>
+  sql`${sql.join(
+    names.map((name) => sql`${sql.ref(name)} = ${placeholder(name)}`),
+    sql` and `,
+  )}`;
+
+function compiledOnce<Row>(query: Compilable<Row>): (db: Database, args: object) => Row[] {
+  const { sql: text, parameters } = query.compile();
+  return (db, args) =>
+    run(
+      db,
+      text,
+      parameters.map((value) =>
+        value instanceof Placeholder ? (args as Record<string, unknown>)[value.name] : value,
+      ),
+    );
+}
+
+/** A query of one fixed shape, for where compiling would cost more than running. It is built before any call. */
+export function prepared<Args extends Bindable<Args>, Row>(
+  build: (slot: Slot<Args>) => Compilable<Row>,
 ): (db: Database, args: Args) => Row[] {
-  const byDatabase = new WeakMap<Database, Map<string, Prepared>>();
-
-  function prepare(db: Database, args: Bindings): Prepared {
-    let shapes = byDatabase.get(db);
-    if (!shapes) byDatabase.set(db, (shapes = new Map()));
-    const shape = shapeOfArgs(args);
-    let prepared = shapes.get(shape);
-    if (!prepared) {
-      const { sql, parameters } = build(slotsFor(args) as Args).compile();
-      shapes.set(shape, (prepared = { compiled: db.prepare(sql), parameters }));
-    }
-    return prepared;
-  }
-
-  return (db, args) => {
-    const { compiled, parameters } = prepare(db, args as Bindings);
-    const values = parameters.map((value) => (value instanceof Slot ? value.read(args as Bindings) : value));
-    if (compiled.reader) return compiled.all(...values) as Row[];
-    compiled.run(...values);
-    return [];
-  };
+  return compiledOnce(build(Object.assign(placeholder, { equal })));
 }
 
-/** Inserts a whole row. Every row of a table has one shape, so none is worked out. */
+/** Inserts a whole row. Every row of a table has the same columns, so the first one gives the shape. */
 export function insertion<Table extends keyof Tables>(
   table: Table,
-): (db: Database, row: Insertable<Tables[Table]>) => void {
-  return statement(
-    (row: Insertable<Tables[Table]>) => queries.insertInto(table).values(row as InsertObject<Tables, Table>),
-    () => '',
-  );
+): (db: Database, row: Required<Insertable<Tables[Table]>>) => void {
+  let insert: ((db: Database, row: object) => unknown) | undefined;
+  return (db, row) => {
+    if (!insert) {
+      const slots = Object.fromEntries(Object.keys(row).map((name) => [name, placeholder(name)]));
+      insert = compiledOnce(queries.insertInto(table).values(slots as InsertObject<Tables, Table>));
+    }
+    insert(db, row);
+  };
 }

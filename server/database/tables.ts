@@ -7,9 +7,6 @@ import type { LookupKind } from '../../domain/records';
 /** Every integer is read as a bigint, so that no amount loses digits. */
 type Whole = ColumnType<bigint, number, number>;
 
-/** A value to compare with an integer column. */
-export type Bound = bigint;
-
 interface StoreRecord {
   tin: string;
   id: string;
@@ -17,7 +14,15 @@ interface StoreRecord {
   at: Whole;
 }
 
-export interface CashColumns extends StoreRecord {
+interface ListedRecord extends StoreRecord {
+  /** Orders the records of one instant; see `countingKey`. */
+  sort_key: string;
+}
+
+/** What a total is kept for. `owed` holds the `remaining` of each partial or unpaid invoice. */
+export type Book = 'invoices' | 'credit notes' | 'owed' | 'returns' | 'payments' | 'expenses';
+
+export interface CashColumns extends ListedRecord {
   amount: Exact;
   method: string;
   method_key: string;
@@ -35,7 +40,16 @@ export interface Tables {
     mobile_access: Whole;
     /** Permissions, joined by commas. */
     access_level: string;
+    revision: string;
+    as_of: Whole | null;
+    /** The latest `exportedAt` that has been applied. */
+    exported_at: Whole | null;
   };
+  /** Made by command, and touched by no import. A blank email stands for the whole store. */
+  suspensions: { tin: string; email: string };
+  csv_readings: { tin: string; header: string; reading: string };
+  /** Files of a folder that have been applied, and not yet moved. */
+  applied_files: { path: string; version: string };
   users: {
     tin: string;
     id: string;
@@ -47,39 +61,52 @@ export interface Tables {
     active: Whole;
     permissions: string;
   };
-  invoices: StoreRecord & {
+  invoices: ListedRecord & {
+    /** Rises with the store and the time; see searchIndex.ts. */
+    key: bigint;
+    /** Of all that was delivered, payments included. */
+    digest: string;
     number: string;
     customer_name: string | null;
     issuer_name: string;
     subtotal: Exact;
     tax_total: Exact;
     total: Exact;
+    /** Only a credit note has one. */
+    credit_for: string | null;
+    own_paid: Exact;
+    /** These six are its `Standing`, credit notes included. */
     returned: Exact;
     paid: Exact;
+    remaining: Exact;
+    overpaid: Exact;
     status: Status;
-    has_returns: Whole;
-    /** The folded number and customer, on two lines. */
-    search: string;
+    has_returns: bigint;
     /** As invoiceLines.ts packs them. */
     items: string;
     returns: string;
   };
+  invoice_search: { rowid: bigint; text: string };
   payments: CashColumns & { invoice_id: string; invoice_number: string };
   expenses: CashColumns & {
+    digest: string;
     type: string;
     type_key: string;
     tax: Exact;
     reference: string | null;
     note: string | null;
   };
-  day_totals: {
+  totals: {
     tin: string;
-    /** The store's day, counted from 1970. */
-    day: Whole;
-    invoice_count: bigint;
-    invoiced: Exact;
-    paid: Exact;
-    spent: Exact;
+    book: Book;
+    /** The filters that these records meet; see totalKeys.ts. */
+    filters: string;
+    /** The store's day, counted from 1970, or `ALL_DATES`. */
+    day: bigint;
+    count: bigint;
+    amount: Exact;
+    /** The sum with no signs, which bounds the sum of any part. */
+    gross: Exact;
   };
   /** For each filter option in each list, its label on the newest record. */
   lookups: StoreRecord & { kind: LookupKind; list: CashList; label: string };

@@ -2,11 +2,15 @@ import type { Database } from 'better-sqlite3';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import { errorReplySchema } from '../../domain/errors';
+import { AS_OF_HEADER, REVISION_HEADER } from '../../domain/freshness';
 import { LIST_PERMISSION, type Permission, PERMISSIONS_HEADER } from '../../domain/permissions';
 import {
+  expenseFiltersSchema,
   expenseQuerySchema,
+  invoiceFiltersSchema,
   invoiceQuerySchema,
   lookupQuerySchema,
+  paymentFiltersSchema,
   paymentQuerySchema,
   recordPathSchema,
   summaryQuerySchema,
@@ -16,6 +20,8 @@ import {
   expenseSchema,
   invoicePageSchema,
   invoiceSchema,
+  invoiceTotalsSchema,
+  listTotalsSchema,
   lookupsSchema,
   paymentPageSchema,
   summarySchema,
@@ -28,6 +34,7 @@ import { listInvoices } from '../records/invoiceList';
 import { listLookups } from '../records/lookups';
 import { listPayments } from '../records/payments';
 import { readSummary } from '../records/summary';
+import { cashTotals, readInvoiceTotals } from '../records/totals';
 import { Refusal } from '../Refusal';
 import { BEARER_SECURITY, bearerOf } from './bearer';
 
@@ -51,6 +58,8 @@ export function addDataRoutes(app: FastifyInstance, db: Database, gate: Gate): v
     const answer = db.transaction((request: FastifyRequest, reply: FastifyReply): Output => {
       const account = gate.reader(bearerOf(request));
       reply.header(PERMISSIONS_HEADER, account.permissions.join(',') || 'none');
+      reply.header(REVISION_HEADER, account.revision);
+      if (account.asOf !== null) reply.header(AS_OF_HEADER, account.clock.write(account.asOf));
       if (needs && !account.permissions.includes(needs))
         throw new Refusal('no_permission', `This needs ${needs}.`);
       if (request.validationError) throw request.validationError;
@@ -106,6 +115,27 @@ export function addDataRoutes(app: FastifyInstance, db: Database, gate: Gate): v
     input: recordPathSchema,
     output: expenseSchema,
     read: readExpense,
+  });
+  get('/totals/invoices', {
+    summary: 'The count and sum of all that the invoice list holds under these filters',
+    needs: LIST_PERMISSION.invoices,
+    input: invoiceFiltersSchema,
+    output: invoiceTotalsSchema,
+    read: readInvoiceTotals,
+  });
+  get('/totals/payments', {
+    summary: 'The count and sum of all that the payment list holds under these filters',
+    needs: LIST_PERMISSION.payments,
+    input: paymentFiltersSchema,
+    output: listTotalsSchema,
+    read: cashTotals('payments'),
+  });
+  get('/totals/expenses', {
+    summary: 'The count and sum of all that the expense list holds under these filters',
+    needs: LIST_PERMISSION.expenses,
+    input: expenseFiltersSchema,
+    output: listTotalsSchema,
+    read: cashTotals('expenses'),
   });
   get('/lookups', {
     summary: 'Filter options, from the lists that the account may view',

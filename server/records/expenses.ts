@@ -1,30 +1,21 @@
 import type { Database } from 'better-sqlite3';
 import { toAmount } from '../../domain/money';
-import type { ExpenseQuery } from '../../domain/queries';
+import type { CashFilters, ListQuery } from '../../domain/queries';
 import type { Expense, Page } from '../../domain/records';
 import type { Account } from '../auth/accounts';
-import { queries, statement } from '../database/statement';
+import { prepared, queries, rowsOf, type Slot } from '../database/statement';
 import { Refusal } from '../Refusal';
-import {
-  CASH_COLUMNS,
-  type CashWindow,
-  cashWindow,
-  presentCashMovement,
-  withinCashWindow,
-} from './cashMovements';
-import { inPageOrder, readPage } from './paging';
+import { CASH_COLUMNS, filteredWithin, presentCashMovement } from './cashMovements';
+import { inPageOrder, readPage, type Stretch } from './paging';
 
 const expenses = queries.selectFrom('expenses').select([...CASH_COLUMNS, 'type', 'tax', 'reference', 'note']);
 
-const selectPage = statement((window: CashWindow) =>
-  inPageOrder(expenses.where(withinCashWindow(window)), window),
+const selectOne = prepared((slot: Slot<{ tin: string; id: string }>) =>
+  expenses.where(slot.equal('tin', 'id')),
 );
+type ExpenseRow = ReturnType<typeof selectOne>[number];
 
-const selectOne = statement(({ tin, id }: { tin: string; id: string }) =>
-  expenses.where('tin', '=', tin).where('id', '=', id),
-);
-
-function present(row: ReturnType<typeof selectPage>[number], account: Account): Expense {
+function present(row: ExpenseRow, account: Account): Expense {
   return Object.assign(presentCashMovement(row, account), {
     type: row.type,
     tax: toAmount(row.tax),
@@ -33,8 +24,10 @@ function present(row: ReturnType<typeof selectPage>[number], account: Account): 
   });
 }
 
-export function listExpenses(db: Database, account: Account, query: ExpenseQuery): Page<Expense> {
-  return readPage('expenses', account, query, (window) => selectPage(db, cashWindow(window, query)), present);
+export function listExpenses(db: Database, account: Account, query: CashFilters & ListQuery): Page<Expense> {
+  const select = (stretch: Stretch, rows: number): ExpenseRow[] =>
+    rowsOf(db, inPageOrder(expenses.where(filteredWithin(stretch, query)), rows));
+  return readPage('expenses', account, query, select, present);
 }
 
 export function readExpense(db: Database, account: Account, { id }: { id: string }): Expense {

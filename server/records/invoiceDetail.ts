@@ -1,20 +1,29 @@
 import type { Database } from 'better-sqlite3';
-import { balanceOf } from '../../domain/balance';
-import { toAmount, toMeasure } from '../../domain/money';
-import type { Invoice, InvoiceItem, ReturnLine } from '../../domain/records';
+import { breakdownOf, countedReturns } from '../../domain/balance';
+import { type Exact, toAmount, toMeasure } from '../../domain/money';
+import { type Invoice, type InvoiceItem, isCreditNote, type ReturnLine } from '../../domain/records';
 import type { Account } from '../auth/accounts';
+import { selectCredited, selectNotesNaming } from '../database/creditLinks';
 import { unpackItems, unpackReturns } from '../database/invoiceLines';
-import { queries, statement } from '../database/statement';
+import { prepared, queries, type Slot } from '../database/statement';
 import { Refusal } from '../Refusal';
 import { presentInvoiceSummary, SUMMARY_COLUMNS } from './invoiceList';
-import { paymentsOfInvoice } from './payments';
+import { paymentsOfInvoices } from './payments';
 
-const selectInvoice = statement(({ tin, id }: { tin: string; id: string }) =>
+const selectInvoice = prepared((slot: Slot<{ tin: string; id: string }>) =>
   queries
     .selectFrom('invoices')
-    .select([...SUMMARY_COLUMNS, 'issuer_name', 'subtotal', 'tax_total', 'items', 'returns'])
-    .where('tin', '=', tin)
-    .where('id', '=', id),
+    .select([
+      ...SUMMARY_COLUMNS,
+      'issuer_name',
+      'subtotal',
+      'tax_total',
+      'returned',
+      'credit_for',
+      'items',
+      'returns',
+    ])
+    .where(slot.equal('tin', 'id')),
 );
 
 function presentItems(packed: string, { permissions }: Account): InvoiceItem[] {
@@ -31,8 +40,8 @@ function presentItems(packed: string, { permissions }: Account): InvoiceItem[] {
   }));
 }
 
-function presentReturns(packed: string, { clock }: Account): ReturnLine[] {
-  return unpackReturns(packed).map((line) => ({
+function presentReturns(total: Exact, packed: string, { clock }: Account): ReturnLine[] {
+  return countedReturns(total, unpackReturns(packed)).map((line) => ({
     itemName: line.itemName,
     qty: toMeasure(line.qty),
     amount: toAmount(line.amount),
@@ -41,16 +50,27 @@ function presentReturns(packed: string, { clock }: Account): ReturnLine[] {
 }
 
 export function readInvoice(db: Database, account: Account, { id }: { id: string }): Invoice {
-  const [row] = selectInvoice(db, { tin: account.tin, id });
+  const { tin, clock } = account;
+  const [row] = selectInvoice(db, { tin, id });
   if (!row) throw new Refusal('not_found', 'No invoice has this id.');
+  const { taxIncluded, adjustment } = breakdownOf(row.subtotal, row.tax_total, row.total);
+  const notes = isCreditNote(row) ? [] : selectNotesNaming(db, { tin, credit_for: id });
   return Object.assign(presentInvoiceSummary(row, account), {
     issuerName: row.issuer_name,
     subtotal: toAmount(row.subtotal),
     taxTotal: toAmount(row.tax_total),
+    taxIncluded,
+    adjustment: toAmount(adjustment),
     returnedTotal: toAmount(row.returned),
-    overpaid: toAmount(balanceOf(row.total, row.returned, row.paid).overpaid),
+    creditFor: selectCredited(db, { tin, id: row.credit_for })[0] ?? null,
+    creditNotes: notes.map((note) => ({
+      id: note.id,
+      number: note.number,
+      date: clock.write(Number(note.at)),
+      amount: toAmount(-note.total),
+    })),
     items: presentItems(row.items, account),
-    returns: presentReturns(row.returns, account),
-    payments: paymentsOfInvoice(db, account, id),
+    returns: presentReturns(row.total, row.returns, account),
+    payments: paymentsOfInvoices(db, account, [id, ...notes.map((note) => note.id)]),
   });
 }

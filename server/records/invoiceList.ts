@@ -1,58 +1,61 @@
 import type { Database } from 'better-sqlite3';
-import { type Selectable, type SqlBool, sql } from 'kysely';
-import { balanceOf, type Status, STATUSES } from '../../domain/balance';
+import { type Selectable, sql } from 'kysely';
+import { STATUSES } from '../../domain/balance';
 import { toAmount } from '../../domain/money';
-import type { InvoiceQuery } from '../../domain/queries';
+import type { InvoiceFilters, ListQuery } from '../../domain/queries';
 import type { InvoiceSummary, Page } from '../../domain/records';
-import { foldForSearch } from '../../domain/text';
 import type { Account } from '../auth/accounts';
-import { queries, statement } from '../database/statement';
-import type { Bound, Tables } from '../database/tables';
-import { inPageOrder, readPage, type Window, within } from './paging';
+import { prepared, queries, rowsOf, type Slot } from '../database/statement';
+import type { Tables } from '../database/tables';
+import { matchesOf, newestKeys } from './invoiceSearch';
+import { inPageOrder, POSITION_COLUMNS, readPage, type Stretch, within } from './paging';
 
 export const SUMMARY_COLUMNS = [
-  'id',
-  'at',
+  ...POSITION_COLUMNS,
   'number',
   'customer_name',
   'total',
-  'returned',
   'paid',
+  'remaining',
+  'overpaid',
+  'status',
   'has_returns',
 ] as const;
 type SummaryRow = Pick<Selectable<Tables['invoices']>, (typeof SUMMARY_COLUMNS)[number]>;
 
-interface Filters {
-  term?: string;
-  statuses?: readonly Status[];
-  returns: Bound[];
-}
+const invoices = queries.selectFrom('invoices').select(SUMMARY_COLUMNS);
 
-const selectPage = statement(({ term, statuses, returns, ...window }: Window & Filters) => {
-  let matching = queries.selectFrom('invoices').select(SUMMARY_COLUMNS).where(within(window));
-  if (term !== undefined)
-    matching = matching.where(sql<SqlBool>`search like '%' || ${term} || '%' escape '!'`);
+const selectByKeys = prepared((slot: Slot<{ keysAsJson: string; rows: number }>) =>
+  inPageOrder(
+    invoices.where('key', 'in', sql<bigint>`(select value from json_each(${slot('keysAsJson')}))`),
+    slot('rows'),
+  ),
+);
+
+function selectFiltered(
+  db: Database,
+  stretch: Stretch,
+  { status, hasReturns }: InvoiceFilters,
+  rows: number,
+): SummaryRow[] {
+  const all = invoices.where(within(stretch));
+  if (!status && hasReturns === undefined) return rowsOf(db, inPageOrder(all, rows));
   // IN would sort every match. One arm for each pair keeps the index's order, and the arms are merged.
-  const arms = statuses?.flatMap((status) =>
-    returns.map((flag) => matching.where('status', '=', status).where('has_returns', '=', flag)),
+  const arms = (status ?? STATUSES).flatMap((one) =>
+    (hasReturns === undefined ? [false, true] : [hasReturns]).map((flag) =>
+      all.where('status', '=', one).where('has_returns', '=', BigInt(flag)),
+    ),
   );
-  return inPageOrder(
-    (arms ?? [matching]).reduce((merged, arm) => merged.unionAll(arm)),
-    window,
+  return rowsOf(
+    db,
+    inPageOrder(
+      arms.reduce((merged, arm) => merged.unionAll(arm)),
+      rows,
+    ),
   );
-});
-
-function filtersOf({ q, status, hasReturns }: InvoiceQuery): Filters {
-  const term = foldForSearch(q ?? '');
-  return {
-    term: term.replace(/[!%_]/g, '!$&') || undefined,
-    statuses: status ?? (hasReturns === undefined ? undefined : STATUSES),
-    returns: hasReturns === undefined ? [0n, 1n] : [BigInt(hasReturns)],
-  };
 }
 
 export function presentInvoiceSummary(row: SummaryRow, { clock }: Account): InvoiceSummary {
-  const { remaining, status } = balanceOf(row.total, row.returned, row.paid);
   return {
     id: row.id,
     number: row.number,
@@ -60,13 +63,23 @@ export function presentInvoiceSummary(row: SummaryRow, { clock }: Account): Invo
     customerName: row.customer_name,
     total: toAmount(row.total),
     paid: toAmount(row.paid),
-    remaining: toAmount(remaining),
-    status,
+    remaining: toAmount(row.remaining),
+    overpaid: toAmount(row.overpaid),
+    status: row.status,
     hasReturns: Boolean(row.has_returns),
   };
 }
 
-export function listInvoices(db: Database, account: Account, query: InvoiceQuery): Page<InvoiceSummary> {
-  const select = (window: Window): SummaryRow[] => selectPage(db, { ...window, ...filtersOf(query) });
+export function listInvoices(
+  db: Database,
+  account: Account,
+  query: InvoiceFilters & ListQuery,
+): Page<InvoiceSummary> {
+  const select = (stretch: Stretch, rows: number): SummaryRow[] => {
+    const matches = matchesOf(stretch, query);
+    return matches
+      ? selectByKeys(db, { keysAsJson: `[${newestKeys(db, matches, rows).join()}]`, rows })
+      : selectFiltered(db, stretch, query, rows);
+  };
   return readPage('invoices', account, query, select, presentInvoiceSummary);
 }

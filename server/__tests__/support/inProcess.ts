@@ -1,7 +1,7 @@
 import { openRecords } from '../../database/open';
 import { createApi } from '../../http/api';
-import { checkStoreFile } from '../../importing/checkStoreFile';
-import { importStore } from '../../importing/importStore';
+import { importDelivery } from '../../importing/importDelivery';
+import { readStoreFile } from '../../storeFile/readStoreFile';
 import { installation } from './command';
 import { NOW, PASSWORD } from './stores';
 
@@ -12,8 +12,9 @@ export async function startApi(...stores) {
   const app = createApi(scratch.database, { now: () => clock.now });
   const address = await app.listen({ host: '127.0.0.1', port: 0 });
   const db = openRecords(scratch.database);
-  const load = (file) => importStore(db, checkStoreFile(file));
-  stores.forEach(load);
+  const load = (file, settings) =>
+    importDelivery(db, readStoreFile(file, clock.now), { now: () => clock.now, ...settings });
+  for (const file of stores) load(file);
 
   return {
     ...clientOf(address),

@@ -1,7 +1,8 @@
 import type { Database } from 'better-sqlite3';
 import type { CashList } from '../../domain/permissions';
 import type { LookupKind } from '../../domain/records';
-import { insertion, queries, statement } from '../database/statement';
+import { unmarked } from '../../domain/text';
+import { insertion, prepared, queries, type Slot } from '../database/statement';
 
 const COLUMNS = {
   method: { key: 'method_key', label: 'method' },
@@ -17,13 +18,14 @@ interface Source {
 
 function source(list: CashList, kind: LookupKind): Source {
   const { key, label } = COLUMNS[kind];
-  const selectNewest = statement(({ tin, id }: { tin: string; id: string }) =>
+  const selectNewest = prepared((slot: Slot<{ tin: string; id: string }>) =>
     queries
       .selectFrom(list)
       .select((eb) => ['at', eb.ref(label).as('label')])
-      .where('tin', '=', tin)
-      .where(key, '=', id)
+      .where('tin', '=', slot('tin'))
+      .where(key, '=', slot('id'))
       .orderBy('at', 'desc')
+      .orderBy('sort_key', 'desc')
       .orderBy('id', 'desc')
       .limit(1),
   );
@@ -38,8 +40,8 @@ const SOURCES = [
   source('expenses', 'issuer'),
 ];
 
-const deleteOption = statement((key: { tin: string; kind: LookupKind; list: CashList; id: string }) =>
-  queries.deleteFrom('lookups').where((eb) => eb.and(key)),
+const deleteOption = prepared((slot: Slot<{ tin: string; kind: LookupKind; list: CashList; id: string }>) =>
+  queries.deleteFrom('lookups').where(slot.equal('tin', 'kind', 'list', 'id')),
 );
 
 const insertOption = insertion('lookups');
@@ -56,7 +58,7 @@ export class FilterOptions {
   touch(list: CashList, record: { method_key: string; issuer_id: string; type_key?: string }): void {
     for (const from of this.touched) {
       const id = record[COLUMNS[from.kind].key];
-      if (from.list === list && id !== undefined) from.ids.add(id);
+      if (from.list === list && id) from.ids.add(id);
     }
   }
 
@@ -67,7 +69,7 @@ export class FilterOptions {
         deleteOption(db, { tin, kind, list, id });
         const [newest] = selectNewest(db, { tin, id });
         if (newest)
-          insertOption(db, { tin, kind, list, id, label: newest.label.trim() || id, at: Number(newest.at) });
+          insertOption(db, { tin, kind, list, id, label: unmarked(newest.label), at: Number(newest.at) });
       }
     }
   }
