@@ -18,7 +18,7 @@ export function App(): ReactElement | null {
   const direction = useDirection();
   if (!useReady()) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.palette.background }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider>
         <View {...directionProps(direction)}>
           <QueryClientProvider client={queryClient}>

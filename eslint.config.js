@@ -11,8 +11,15 @@ const COLOR_LITERALS = [
   `TemplateElement[value.raw=${WRITTEN_COLOR}]`,
   // A named colour, such as 'red', in a style or on a native component. Our own take a role's name.
   `Property[key.name=/[cC]olor$/] > Literal.value`,
-  `JSXOpeningElement[name.name!=/^(AppText|LiveText|Figure|Icon|Glyph|Entry)$/] > JSXAttribute[name.name=${COLOR_PROPERTY}] > Literal`,
+  `JSXOpeningElement[name.name!=/^(AppText|LiveText|Figure|Icon|Glyph)$/] > JSXAttribute[name.name=${COLOR_PROPERTY}] > Literal`,
 ].map((selector) => ({ selector, message: COLOR_MESSAGE }));
+
+// Outside a Text it is a red error on a phone, which neither a browser nor Jest shows.
+const BARE_SPACE = {
+  selector:
+    ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/^\\s+$/], JSXText[value=/^ +$/]',
+  message: 'A bare space must not stand between elements. Use a gap, or put it inside the string.',
+};
 
 /** Imports run down this list, never up. */
 const LAYERS = [
@@ -55,6 +62,6 @@ module.exports = defineConfig([
   },
   {
     ignores: [...TESTS, 'src/styles/palettes.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...COLOR_LITERALS] },
+    rules: { 'no-restricted-syntax': ['error', ...COLOR_LITERALS, BARE_SPACE] },
   },
 ]);

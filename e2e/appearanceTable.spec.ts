@@ -1,5 +1,6 @@
-import { audit, clippedTexts, plantFaintText } from './support/audit';
+import { audit, clippedTexts, findPlantedFaintText } from './support/audit';
 import { expect, test } from './support/fixtures';
+import { enlargeText, illegibleTexts, roomToScroll } from './support/legibility';
 import { STATES } from './support/states';
 
 /** Pictures of every state land in test-results/states, to be looked at. */
@@ -22,21 +23,18 @@ for (const [state, reach] of Object.entries(STATES)) {
         expect(violations).toEqual([]);
         expect(unjudged).toEqual([]);
         expect(judged).toBeGreaterThan(0);
-
-        await plantFaintText(page);
-        expect((await audit(page, true)).faint).toBe(1);
+        expect(await findPlantedFaintText(page)).toBe(1);
       });
     }
 
     test(`${state} clips nothing at 320 points and 200% text, ${language}`, async ({ phone, page }) => {
-      await page.setViewportSize({ width: 320, height: 640 });
-      const browser = await page.context().newCDPSession(page);
-      await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+      await enlargeText(page);
       await phone.open({ preferences: { language } });
       await reach(phone);
       await picture(page, `${language} large ${state}`);
       expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe('32px');
-      expect(await clippedTexts(page)).toEqual([]);
+      expect([...(await clippedTexts(page)), ...(await illegibleTexts(page, 2))]).toEqual([]);
+      expect(await roomToScroll(page)).toBeGreaterThanOrEqual(0.5);
     });
   }
 }

@@ -28,21 +28,20 @@
         background: var(--primary);
         color: var(--onPrimary);
       }
+      /* Inside the control, since a rounded one clips whatever lies beyond its edge. */
       :focus-visible {
         outline: 2px solid var(--primary);
-        outline-offset: 1px;
-      }
-      [role='radio']:focus-visible,
-      [role='tab']:focus-visible {
         outline-offset: -2px;
       }
-      [role='dialog'] :focus-visible {
-        outline-offset: -2px;
-        box-shadow: inset 0 0 0 4px var(--raised);
+      button:focus-visible,
+      [role='checkbox']:focus-visible {
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 4px var(--surface);
       }
-      header :focus-visible,
-      #welcome :focus-visible {
-        outline-color: var(--onHeader);
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
       }
       input:autofill {
         border-radius: 12px;

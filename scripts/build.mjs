@@ -10,7 +10,7 @@ if (process.env.STORE_COMPANION_INSTALLING) process.exit(0);
 install();
 const esbuild = await import('esbuild');
 
-const APP_SOURCES = ['src', 'domain', 'public', 'assets', 'App.tsx', 'index.ts', 'firstPaint.ts'];
+const APP_SOURCES = ['src', 'domain', 'public', 'assets', 'App.tsx', 'index.ts'];
 const APP_SETTINGS = [
   'app.config.ts',
   'babel.config.js',
@@ -54,7 +54,7 @@ if (!existsSync(STAMP) || !existsSync('dist/web') || readFileSync(STAMP, 'utf8')
   rmSync(STAMP, { force: true });
   run('npx expo export --platform web --output-dir dist/web');
   await esbuild.build({
-    entryPoints: ['firstPaint.ts'],
+    entryPoints: ['src/browser/firstPaint.ts'],
     outfile: 'dist/web/first-paint.js',
     bundle: true,
     minify: true,

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { NOW, PASSWORD } from '../../server/__tests__/support/stores';
+import { localDigits } from '../../src/i18n/digits';
 import { TRANSLATORS } from '../../src/i18n/translator';
 
 const DATA_ROUTES = /\/(summary|invoices|payments|expenses|lookups)\b/;
@@ -63,6 +64,12 @@ export class Phone {
 
   radio(name) {
     return this.page.getByRole('radio', { name });
+  }
+
+  /** A day of the calendar's month. */
+  day(number) {
+    const name = new RegExp(`^\u2067?${localDigits(String(number), this.language)} `);
+    return this.page.getByRole('dialog').getByRole('button', { name });
   }
 
   pill(key) {

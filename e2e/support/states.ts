@@ -1,6 +1,7 @@
 // Every screen and state of the app. A new one joins this table, and is then audited in both
 // appearances and both languages, and at the smallest width with the largest text.
 import { expect } from '@playwright/test';
+import { LONG_TIN } from './hardStores';
 
 const shows = (phone, key) => expect(phone.text(key)).toBeVisible();
 const hasRows = (phone) => expect(phone.rows.first()).toBeVisible();
@@ -37,8 +38,7 @@ async function onRelaunch(phone, trouble) {
 async function hold(phone, control) {
   await control.hover();
   await phone.page.mouse.down();
-  // A press shows after a moment, so that a scroll does not flash it.
-  await phone.page.waitForTimeout(200);
+  await expect(control.locator('[data-paper-ripple] > span')).toHaveCSS('opacity', '1');
 }
 
 export const STATES = {
@@ -110,8 +110,9 @@ export const STATES = {
   },
   'calendar with a refused range': async (phone) => {
     await onCalendar(phone);
-    await phone.button('nextMonth').click();
-    await phone.page.getByRole('button', { name: /^\u2067?(12|١٢) / }).click();
+    await phone.day(12).click();
+    await phone.button('nextYear').click();
+    await phone.day(28).click();
     await expect(phone.button('apply')).toBeDisabled();
   },
   'invoices with every chip': async (phone) => {
@@ -164,8 +165,7 @@ export const STATES = {
     await phone.choose('period', phone.t('custom'));
     await phone.button('previousMonth').click();
     await phone.button('previousMonth').click();
-    for (const day of [/^\u2067?(1|١) /, /^\u2067?(28|٢٨) /])
-      await phone.page.getByRole('button', { name: day }).click();
+    for (const day of [1, 28]) await phone.day(day).click();
     await phone.button('apply').click();
     await expect(phone.row(phone.t('refund'))).toBeVisible();
   },
@@ -199,6 +199,16 @@ export const STATES = {
     await phone.rows.last().click();
     await shows(phone, 'includesTax');
   },
+  'overview with long names': (phone) => onList(phone, 'overview', 'owner', LONG_TIN),
+  'invoices with long names and numbers': (phone) => onList(phone, 'invoices', 'owner', LONG_TIN),
+  'invoices with long names in pounds': (phone) => onList(phone, 'invoices', 'owner', '5679'),
+  'invoice detail with a long number, offline': async (phone) => {
+    await onDetail(phone, 'invoices', 'owner', LONG_TIN);
+    await phone.setOffline(true);
+  },
+  'payments with a long number': (phone) => onList(phone, 'payments', 'owner', LONG_TIN),
+  'expense detail with a note in both scripts': (phone) =>
+    onDetail(phone, 'expenses', 'owner', LONG_TIN, 'note'),
   settings: async (phone) => {
     await onTab(phone, 'settings');
     await shows(phone, 'appearance');

@@ -14,7 +14,7 @@ export function useDialogFocus(onDismiss: () => void): Ref<View> {
       if (key === 'Escape') dismiss();
     };
     page?.setAttribute('inert', '');
-    dialog.querySelector('button')?.focus();
+    dialog.querySelector<HTMLElement>('[aria-checked=true], button[tabindex="0"]')?.focus();
     document.addEventListener('keydown', onKey);
     return () => {
       document.removeEventListener('keydown', onKey);

@@ -8,7 +8,11 @@ export const UNKNOWN = '—';
 
 const MINUS = '−';
 const NO_BREAK = '\u00a0';
-const MARKS = { en: { group: ',', point: '.', percent: '%' }, ar: { group: '٬', point: '٫', percent: '٪' } };
+// Arabic's own thousands mark looks like its decimal mark and its zero, so a space stands between groups.
+const MARKS = {
+  en: { group: ',', point: '.', percent: '%' },
+  ar: { group: NO_BREAK, point: '٫', percent: '٪' },
+};
 
 export interface NumberFormats {
   money: (amount: number) => string;

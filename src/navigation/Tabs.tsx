@@ -1,6 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useDirection, useTranslate } from '../hooks/useLocale';
 import { Expenses } from '../screens/Expenses';
@@ -9,10 +11,12 @@ import { Overview } from '../screens/Overview';
 import { Payments } from '../screens/Payments';
 import { Settings } from '../screens/Settings';
 import type { TabName, TabParamList } from '../types/navigation';
-import { TabBar } from './TabBar';
+import { tabOptions } from './tabOptions';
 import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+const LANDMARK: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'navigation' };
 
 const HOMES: [TabName, ComponentType][] = [
   ['overview', Overview],
@@ -25,13 +29,21 @@ const HOMES: [TabName, ComponentType][] = [
 export function Tabs(): ReactElement {
   const t = useTranslate();
   const { navigation } = useAppTheme();
+  const { bottom } = useSafeAreaInsets();
   return (
     <NavigationContainer
       theme={navigation}
       direction={useDirection()}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Navigator
+        screenOptions={({ route }) => tabOptions(route.name, t(route.name), bottom)}
+        tabBar={(props) => (
+          <View {...LANDMARK}>
+            <BottomTabBar {...props} />
+          </View>
+        )}
+      >
         {HOMES.map(([name, home]) => (
           <Tab.Screen key={name} name={name}>
             {() => <TabStack home={home} />}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { CashListScreen } from '../components/records/CashListScreen';
+import { CashList } from './CashList';
 import { ExpenseRow } from '../components/records/ExpenseRow';
 import { useExpenseList } from '../hooks/useCashLists';
 
 export function Expenses(): ReactElement {
-  return <CashListScreen name="expenses" list={useExpenseList()} Row={ExpenseRow} />;
+  return <CashList name="expenses" list={useExpenseList()} Row={ExpenseRow} />;
 }

@@ -4,31 +4,38 @@ import { GapNotice } from '../components/feedback/GapNotice';
 import { InvoiceHeading } from '../components/invoice/InvoiceHeading';
 import { InvoiceSections } from '../components/invoice/InvoiceSections';
 import { Screen } from '../components/layout/Screen';
-import { Spaced } from '../components/layout/Spaced';
 import { useInvoice } from '../hooks/useDetails';
-import { useFormats } from '../hooks/useLocale';
+import { useFormats, useTranslate } from '../hooks/useLocale';
 import { useRefresh } from '../hooks/useRefresh';
+import { useFitsHeader } from '../hooks/useRoom';
 import type { StackParamList } from '../types/navigation';
 
 export function InvoiceDetail({
   route,
   navigation,
 }: NativeStackScreenProps<StackParamList, 'InvoiceDetail'>): ReactElement {
+  const t = useTranslate();
   const { code } = useFormats();
   const invoice = useInvoice(route.params.id);
   const refresh = useRefresh(invoice.reload);
   const { known } = invoice;
-  const title = code(known?.number ?? route.params.number);
+  const number = code(known?.number ?? route.params.number);
+  const titled = useFitsHeader(number);
   return (
-    <Screen title={title} onBack={navigation.goBack} refresh={refresh} showsData={known !== undefined}>
+    <Screen
+      title={titled ? number : t('invoice')}
+      onBack={navigation.goBack}
+      refresh={refresh}
+      showsData={known !== undefined}
+    >
       <InvoiceSections
         invoice={invoice.data}
         refresh={refresh}
         header={
-          <Spaced>
-            {known && <InvoiceHeading invoice={known} />}
+          <>
+            {known && <InvoiceHeading invoice={known} numbered={!titled} />}
             <GapNotice of={invoice} skeletonRows={3} />
-          </Spaced>
+          </>
         }
       />
     </Screen>

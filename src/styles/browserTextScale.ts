@@ -1,2 +1,2 @@
-/** A phone scales text by itself. */
+/** A phone reports the reader's text size as the window's `fontScale`. */
 export const BROWSER_TEXT_SCALE: number = 1;

@@ -1,5 +1,5 @@
 const USUAL_ROOT_SIZE = 16;
 
-/** The browser build sizes text in pixels, so it has to apply the reader's text size itself. */
+/** A browser reports the reader's text size as the root's font size. */
 export const BROWSER_TEXT_SCALE: number =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_ROOT_SIZE;

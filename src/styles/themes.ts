@@ -5,12 +5,12 @@ import { FONT } from './typography';
 
 export interface AppTheme extends MD3Theme {
   scheme: Scheme;
-  palette: Palette;
+  colors: MD3Theme['colors'] & Palette;
   navigation: NavigationTheme;
 }
 
-/** Every one of Paper's roles, so that none of its own purple is left. */
-function paperColors(palette: Palette, opposite: Palette): MD3Theme['colors'] {
+/** Every one of Paper's roles, so that none of its own purple is left, and ours beside them. */
+function paperColors(palette: Palette, opposite: Palette): AppTheme['colors'] {
   const { primary, onPrimary, primaryContainer, onPrimaryContainer, surface, raised } = palette;
   return {
     ...palette,
@@ -73,7 +73,6 @@ function themeFor(scheme: Scheme): AppTheme {
     colors: paperColors(palette, PALETTES[dark ? 'light' : 'dark']),
     fonts: configureFonts({ config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     scheme,
-    palette,
     navigation: navigationTheme(palette, dark),
   };
 }

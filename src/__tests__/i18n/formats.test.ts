@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { decimalText, holds } from '../../../domain/__tests__/properties';
 import { westernDigits } from '../../../domain/text';
 import { ar } from '../../i18n/ar';
+import { directionOfText } from '../../i18n/bidi';
 import { dateFormatsFor } from '../../i18n/dateFormats';
 import { en } from '../../i18n/en';
 import { numberFormatsFor } from '../../i18n/numberFormats';
@@ -15,7 +16,7 @@ test.each([
   ['en', 'GBP', -20, '−£20.00'],
   ['en', 'JPY', 5, '¥5.00'],
   ['en', 'LBP', 9876543210, 'LBP 9,876,543,210.00'],
-  ['ar', 'SAR', 12480.5, '١٢٬٤٨٠٫٥٠ ر.س.'],
+  ['ar', 'SAR', 12480.5, '١٢ ٤٨٠٫٥٠ ر.س.'],
   ['ar', 'USD', -20, '−٢٠٫٠٠ US$'],
 ])('in %s, %s %d reads %s', (language, currency, amount, text) => {
   expect(visible(numberFormatsFor(language, currency).money(amount))).toBe(text);
@@ -57,3 +58,11 @@ test('every Arabic string is Arabic, with the placeholders of its English', () =
 test('a name from the back office stays text', () => {
   expect(TRANSLATORS.en('cashier', { name: "$& <b>%{name}</b> $'" })).toBe("Cashier: $& <b>%{name}</b> $'");
 });
+
+test.each([
+  ['A4 ورق طباعة', 'rtl'],
+  ['شاحن Samsung Galaxy', 'rtl'],
+  ['Dr أحمد', 'rtl'],
+  ['Paid to أحمد on Monday.', 'ltr'],
+  ['750-67-8428', 'ltr'],
+])('"%s" is written %s', (text, direction) => expect(directionOfText(text)).toBe(direction));

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { useOpen } from '../../hooks/useOpen';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
 import * as app from '../support/app';
 import { server } from '../support/device';
 
 // Every row calls this hook as it is drawn, so its calls count the drawing.
-jest.mock('../../hooks/useOpen', () => ({
-  useOpen: jest.fn(jest.requireActual('../../hooks/useOpen').useOpen),
+jest.mock('../../hooks/useOpenRecord', () => ({
+  useOpenRecord: jest.fn(jest.requireActual('../../hooks/useOpenRecord').useOpenRecord),
 }));
 
 const SEARCH = 'Invoice number or customer';
@@ -105,11 +105,11 @@ test('a new page or a keystroke draws no row again', async () => {
   await openAllInvoices();
   await app.wait(1000);
   const mounted = app.rows().length;
-  useOpen.mockClear();
+  useOpenRecord.mockClear();
   await app.scrollTo(-1);
   await app.type(SEARCH, 'x');
   expect(app.loadedIds()).toHaveLength(50);
-  expect(useOpen).toHaveBeenCalledTimes(app.rows().length - mounted);
+  expect(useOpenRecord).toHaveBeenCalledTimes(app.rows().length - mounted);
 });
 
 test('load more waits while offline, and goes on by itself afterwards', async () => {

@@ -7,8 +7,8 @@ const on = (inks, grounds) => inks.flatMap((ink) => grounds.map((ground) => [ink
 const TEXT = [
   ...on(['onSurface', 'onSurfaceVariant', 'primary', 'error'], SURFACES),
   ...on(['onPrimary'], ['primary', 'primaryPressed']),
-  // A filled pill turns surfaceVariant while it is pressed.
-  ...on(['onPrimaryContainer'], ['primaryContainer', 'surfaceVariant']),
+  // A filled pill or day turns to surface while it is pressed.
+  ...on(['onPrimaryContainer'], ['primaryContainer', 'surface']),
   ...on(['onHeader'], ['header', 'headerPressed']),
   // Android paints selected text's highlight solid.
   ['onSurface', 'primaryContainer'],

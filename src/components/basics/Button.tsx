@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
-import { BORDER, RADIUS, SPACE } from '../../styles/layout';
+import { RADIUS, SPACE } from '../../styles/layout';
 import type { ColorRole } from '../../styles/palettes';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,15 +32,16 @@ interface ButtonProps {
 
 /** Unlike Paper's, its label wraps at large text sizes. */
 export function Button({ label, onPress, kind = 'outlined', icon, disabled }: ButtonProps): ReactElement {
-  const { palette } = useAppTheme();
   const { text, fill, pressedFill, outlined }: Look = disabled ? DISABLED : LOOKS[kind];
   return (
     <Touchable
       onPress={onPress}
       disabled={disabled}
       fill={fill}
+      outline={outlined ? 'outline' : undefined}
+      frame={styles.frame}
       pressedFill={pressedFill}
-      style={[styles.button, outlined && { borderWidth: BORDER, borderColor: palette.outline }]}
+      style={styles.button}
     >
       {icon && <Icon name={icon} color={text} />}
       <AppText variant="strong" color={text} centered style={styles.label}>
@@ -58,10 +58,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.sm,
     minHeight: 48,
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.pill,
   },
+  frame: { minWidth: 88, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { BORDER, CARD_PADDING, RADIUS, SPACE } from '../../styles/layout';
 import { Touchable } from './Touchable';
@@ -7,37 +8,29 @@ import { Touchable } from './Touchable';
 interface CardProps extends Pick<ViewProps, 'role' | 'aria-label' | 'testID'> {
   children: ReactNode;
   onPress?: () => void;
+  /** Its rows run from edge to edge. */
+  flush?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ onPress, style, ...props }: CardProps): ReactElement {
-  const { palette } = useAppTheme();
-  const look = [
-    styles.card,
-    { backgroundColor: palette.surface, borderColor: palette.outlineVariant },
-    style,
-  ];
-  return onPress ? <Touchable {...props} onPress={onPress} style={look} /> : <View {...props} style={look} />;
-}
-
-interface CardSliceProps {
-  first: boolean;
-  last: boolean;
-  children: ReactNode;
-}
-
-/** One row of a long card, so that a list can draw just the rows in view. */
-export function CardSlice({ first, last, children }: CardSliceProps): ReactElement {
-  return <Card style={[!first && styles.continued, !last && styles.continues]}>{children}</Card>;
+/** The press is ours, because Paper's card has no role, name or ripple to give it. */
+export function Card({ onPress, flush, style, ...content }: CardProps): ReactElement {
+  const { colors } = useAppTheme();
+  const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <PaperCard mode="contained" style={[styles.card, look, style]} contentStyle={styles.content}>
+      {onPress ? (
+        <Touchable {...content} onPress={onPress} style={styles.padded} />
+      ) : (
+        <PaperCard.Content {...content} style={flush ? styles.flush : styles.padded} />
+      )}
+    </PaperCard>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    borderWidth: BORDER,
-    borderRadius: RADIUS.card,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: SPACE.md,
-  },
-  continued: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  continues: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  card: { borderWidth: BORDER, borderRadius: RADIUS.card, overflow: 'hidden' },
+  content: { flexGrow: 1 },
+  padded: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACE.md },
+  flush: { paddingHorizontal: 0, paddingVertical: 0 },
 });

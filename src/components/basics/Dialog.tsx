@@ -1,71 +1,56 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
 import { useTranslate } from '../../hooks/useLocale';
+import { useTextStyle } from '../../hooks/useTextStyle';
 import { BORDER, RADIUS, SPACE } from '../../styles/layout';
-import { AppText } from './AppText';
+import { MAX_SIZE } from '../../styles/typography';
 
 const MAX_WIDTH = 360;
-
-/** The card of a dialog or a picker. Its limits are numbers, because on iOS Paper splits a style over two views. */
-export function useDialogSurface(margin: number = SPACE.lg): { surface: ViewStyle[]; maxHeight: number } {
-  const { palette } = useAppTheme();
-  const window = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const width = Math.min(MAX_WIDTH, window.width - 2 * margin);
-  return {
-    surface: [
-      styles.surface,
-      { width, backgroundColor: palette.raised, borderColor: palette.outlineVariant },
-    ],
-    maxHeight: window.height - top - bottom - 2 * SPACE.sm,
-  };
-}
-
-export function DialogTitle({ children }: { children: string }): ReactElement {
-  return (
-    <AppText role="heading" aria-level={2} variant="title" style={styles.title}>
-      {children}
-    </AppText>
-  );
-}
-
-export function DialogActions({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.actions}>{children}</View>;
-}
 
 interface DialogProps {
   title: string;
   onDismiss: () => void;
   children: ReactNode;
-  /** Stays in view while the rest scrolls. */
-  footer: ReactNode;
+  /** Stay in view while the rest scrolls. */
+  actions: ReactNode;
   /** Runs nearly to the screen's edges on a small phone. */
   wide?: boolean;
 }
 
-/** Open for as long as it is mounted. */
-export function Dialog({ title, onDismiss, children, footer, wide }: DialogProps): ReactElement {
+/** Open for as long as it is mounted. It stands in `Modal`, whose backdrop, unlike `Dialog`'s, can be named in Arabic. */
+export function Dialog({ title, onDismiss, children, actions, wide }: DialogProps): ReactElement {
   const t = useTranslate();
-  const { surface, maxHeight } = useDialogSurface(wide ? SPACE.xs : undefined);
+  const { colors, dark } = useAppTheme();
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const holdFocus = useDialogFocus(onDismiss);
+  const titleStyle = useTextStyle('title', MAX_SIZE.title);
+  // Numbers, because on iOS Paper splits a style over two views.
+  const width = Math.min(MAX_WIDTH, window.width - 2 * (wide ? SPACE.xs : SPACE.lg));
+  const maxHeight = window.height - top - bottom - 2 * SPACE.sm;
+  const look = { width, backgroundColor: colors.raised, borderColor: colors.outlineVariant };
   return (
     <Portal>
       <Modal
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('close')}
-        contentContainerStyle={surface}
+        contentContainerStyle={[styles.surface, look]}
       >
         <View ref={holdFocus} role="dialog" aria-modal aria-label={title} style={{ maxHeight }}>
-          <ScrollView>
-            <DialogTitle>{title}</DialogTitle>
+          <ScrollView indicatorStyle={dark ? 'white' : 'black'}>
+            <PaperDialog.Title aria-level={2} allowFontScaling={false} style={[titleStyle, styles.title]}>
+              {title}
+            </PaperDialog.Title>
             {children}
           </ScrollView>
-          {footer}
+          <PaperDialog.Actions style={styles.actions}>
+            <View style={styles.buttons}>{actions}</View>
+          </PaperDialog.Actions>
         </View>
       </Modal>
     </Portal>
@@ -74,12 +59,7 @@ export function Dialog({ title, onDismiss, children, footer, wide }: DialogProps
 
 const styles = StyleSheet.create({
   surface: { alignSelf: 'center', borderWidth: BORDER, borderRadius: RADIUS.dialog },
-  title: { padding: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
-    padding: SPACE.lg,
-  },
+  title: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+  actions: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
+  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
 });

@@ -16,22 +16,18 @@ const PATHS = {
   lock: 'M8 1a3.5 3.5 0 0 0-3.5 3.5V6H4a1.5 1.5 0 0 0-1.5 1.5v6A1.5 1.5 0 0 0 4 15h8a1.5 1.5 0 0 0 1.5-1.5v-6A1.5 1.5 0 0 0 12 6h-.5V4.5A3.5 3.5 0 0 0 8 1zM6 6V4.5a2 2 0 0 1 4 0V6zM8 9a1.5 1.5 0 1 0 0 3 1.5 1.5 0 0 0 0-3z',
 };
 
-export type GlyphName = keyof typeof PATHS;
-
-export function Glyph({
-  name,
-  size,
-  color,
-}: {
-  name: GlyphName;
+interface GlyphProps {
+  name: keyof typeof PATHS;
   size: number;
   color: ColorRole;
-}): ReactElement {
-  const { palette } = useAppTheme();
+}
+
+export function Glyph({ name, size, color }: GlyphProps): ReactElement {
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden testID={`glyph-${name}`}>
       <Svg width={size} height={size} viewBox="0 0 16 16">
-        <Path d={PATHS[name]} fill={palette[color]} fillRule="evenodd" />
+        <Path d={PATHS[name]} fill={colors[color]} fillRule="evenodd" />
       </Svg>
     </View>
   );

@@ -2,6 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDirection } from '../../hooks/useLocale';
+import { ABOVE_RIPPLE } from '../../hooks/useRipple';
 import type { ColorRole } from '../../styles/palettes';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
@@ -23,7 +24,9 @@ interface IconProps {
 
 /** Decoration: the control around it carries the name. */
 export function Icon({ name, size = 20, color = 'onSurfaceVariant' }: IconProps): ReactElement {
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
   const shown = (useDirection() === 'rtl' && MIRRORED[name]) || name;
-  return <MaterialCommunityIcons aria-hidden name={shown} size={size} color={palette[color]} />;
+  return (
+    <MaterialCommunityIcons aria-hidden name={shown} size={size} color={colors[color]} style={ABOVE_RIPPLE} />
+  );
 }

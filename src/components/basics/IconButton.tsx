@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+import { useRipple } from '../../hooks/useRipple';
 import { RADIUS, TOUCH_TARGET } from '../../styles/layout';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: IconName;
@@ -12,21 +12,17 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, onHeader, disabled }: IconButtonProps): ReactElement {
+const SHAPE = { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: RADIUS.pill };
+
+export function IconButton({ icon, label, onHeader, ...button }: IconButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      pressedFill={onHeader ? 'headerPressed' : undefined}
-      style={[styles.button, disabled && styles.disabled]}
-    >
-      <Icon name={icon} size={24} color={onHeader ? 'onHeader' : undefined} />
-    </Touchable>
+    <PaperIconButton
+      {...button}
+      {...useRipple(onHeader ? 'headerPressed' : undefined)}
+      icon={() => <Icon name={icon} size={24} color={onHeader ? 'onHeader' : undefined} />}
+      accessibilityLabel={label}
+      hitSlop={0}
+      style={[SHAPE, button.disabled && { opacity: 0.4 }]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-  disabled: { opacity: 0.4 },
-});

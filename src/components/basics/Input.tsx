@@ -1,17 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  type TextInput as NativeInput,
-  type TextInputProps,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Platform, StyleSheet, type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDirection } from '../../hooks/useLocale';
+import { useTextStyle } from '../../hooks/useTextStyle';
 import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '../../styles/layout';
-import { TYPE } from '../../styles/typography';
 import { Icon, type IconName } from './Icon';
 
 export interface InputProps extends Omit<
@@ -40,10 +33,11 @@ export function Input({
   leftToRight,
   ...props
 }: InputProps): ReactElement {
-  const { palette, scheme } = useAppTheme();
+  const { colors, scheme } = useAppTheme();
   const direction = useDirection();
   const [focused, setFocused] = useState(false);
-  const height = TYPE.body.lineHeight * useWindowDimensions().fontScale + SPACE.xl;
+  const { fontSize, lineHeight } = useTextStyle('body');
+  const backgroundColor = rounded ? colors.surfaceVariant : colors.surface;
   return (
     <View>
       <TextInput
@@ -55,12 +49,12 @@ export function Input({
         autoCapitalize="none"
         autoCorrect={false}
         keyboardAppearance={scheme}
-        cursorColor={palette.primary}
-        selectionHandleColor={palette.primary}
+        cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
         // iOS draws the caret in this colour and thins it for a selection; Android paints it solid behind the text.
-        selectionColor={Platform.OS === 'android' ? palette.primaryContainer : palette.primary}
-        placeholderTextColor={palette.onSurfaceVariant}
-        outlineColor={palette.outline}
+        selectionColor={Platform.OS === 'android' ? colors.primaryContainer : colors.primary}
+        placeholderTextColor={colors.onSurfaceVariant}
+        outlineColor={colors.outline}
         // Left to Paper, an invalid box would look the same with and without the focus.
         outlineStyle={{
           borderRadius: rounded ? RADIUS.pill : RADIUS.card,
@@ -71,8 +65,8 @@ export function Input({
           setFocused(false);
           props.onBlur?.(event);
         }}
-        maxFontSizeMultiplier={0}
-        style={[styles.box, { height, backgroundColor: rounded ? palette.surfaceVariant : palette.surface }]}
+        allowFontScaling={false}
+        style={{ fontSize, height: lineHeight + SPACE.xl, backgroundColor }}
         contentStyle={{
           paddingTop: 0,
           paddingBottom: 0,
@@ -94,7 +88,6 @@ export function Input({
 const ICON_ROOM = TOUCH_TARGET + SPACE.xs;
 
 const styles = StyleSheet.create({
-  box: { fontSize: TYPE.body.fontSize },
   side: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { start: SPACE.lg, pointerEvents: 'none' },
   action: { end: SPACE.xs },

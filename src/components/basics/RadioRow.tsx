@@ -25,6 +25,7 @@ export function RadioRow({ label, detail, checked, onPress, preview }: RadioRowP
       role="radio"
       aria-checked={checked}
       onPress={onPress}
+      frame={preview ? styles.rounded : undefined}
       style={preview ? styles.tile : styles.row}
     >
       {preview}
@@ -54,7 +55,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACE.sm,
   },
-  tile: { gap: SPACE.sm, padding: SPACE.xs, borderRadius: RADIUS.card },
+  tile: { gap: SPACE.sm, padding: SPACE.xs },
+  rounded: { borderRadius: RADIUS.card },
   line: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 });

@@ -1,17 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../../hooks/useTextScale';
+import { Children, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../styles/layout';
 
-const LEAST_START_WIDTH = 96;
-
-/** Words at the start and a figure at the end. The words give way first; then the figure drops to its own line. */
-export function SplitLine({ start, end }: { start: ReactNode; end?: ReactNode }): ReactElement {
-  const flexBasis = LEAST_START_WIDTH * useTextScale();
+/** One child at the start and one at the end. Where they do not fit side by side, the second drops a line. */
+export function SplitLine({ children, style, ...props }: ViewProps): ReactElement {
+  const [start, end] = Children.toArray(children);
   return (
-    <View style={styles.line}>
-      <View style={[styles.start, { flexBasis }]}>{start}</View>
-      {end && <View style={styles.end}>{end}</View>}
+    <View {...props} style={[styles.line, style]}>
+      <View style={styles.start}>{start}</View>
+      {end}
     </View>
   );
 }
@@ -24,6 +21,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.md,
   },
-  start: { flexGrow: 1, flexShrink: 1 },
-  end: { maxWidth: '100%' },
+  start: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start' },
 });

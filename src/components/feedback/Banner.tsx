@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useCramped } from '../../hooks/useRoom';
 import { RADIUS, SPACE } from '../../styles/layout';
+import { MAX_SIZE } from '../../styles/typography';
 import { AppText } from '../basics/AppText';
 import { Icon, type IconName } from '../basics/Icon';
 import { LiveText } from '../basics/LiveText';
@@ -27,22 +29,23 @@ export function Banner({
   icon = 'alert-circle-outline',
   flush,
 }: BannerProps): ReactElement {
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
+  const cramped = useCramped();
   const { fill, text } = TONES[tone];
   return (
     <View
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: palette[fill] }, !flush && styles.rounded]}
+      style={[styles.banner, { backgroundColor: colors[fill] }, !flush && styles.rounded]}
     >
-      <Icon name={icon} color={text} />
+      {!cramped && <Icon name={icon} color={text} />}
       <View style={styles.words}>
-        <LiveText variant="label" color={text}>
+        <LiveText variant="label" color={text} maxSize={MAX_SIZE.notice}>
           {message}
         </LiveText>
         {detail && (
-          <AppText variant="detail" color={text}>
+          <AppText variant="detail" color={text} maxSize={MAX_SIZE.notice}>
             {detail}
           </AppText>
         )}

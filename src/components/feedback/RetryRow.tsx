@@ -13,21 +13,19 @@ export function RetryRow({ onRetry, stale }: { onRetry: () => void; stale?: bool
   const t = useTranslate();
   return (
     <Card style={styles.row}>
-      <SplitLine
-        start={
-          <View accessible role="alert" aria-live="polite">
-            <LiveText variant="strong" color="error">
-              {t('loadFailed')}
-            </LiveText>
-            {stale && (
-              <AppText variant="detail" color="onSurfaceVariant">
-                {t('stale')}
-              </AppText>
-            )}
-          </View>
-        }
-        end={<Button label={t('retry')} onPress={() => onRetry()} />}
-      />
+      <SplitLine>
+        <View accessible role="alert" aria-live="polite">
+          <LiveText variant="strong" color="error">
+            {t('loadFailed')}
+          </LiveText>
+          {stale && (
+            <AppText variant="detail" color="onSurfaceVariant">
+              {t('stale')}
+            </AppText>
+          )}
+        </View>
+        <Button label={t('retry')} onPress={() => onRetry()} />
+      </SplitLine>
     </Card>
   );
 }

@@ -6,9 +6,9 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { RADIUS, SPACE } from '../../styles/layout';
 import { Card } from '../basics/Card';
 
-const HALF_PULSE_MS = 700;
+const FADE_MS = 700;
 
-/** Makes its bars pulse, unless the system asks for reduced motion. */
+/** Makes its bars fade and return, unless the system asks for reduced motion. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const t = useTranslate();
   const still = useReducedMotion();
@@ -19,14 +19,14 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
     const fade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, {
         toValue,
-        duration: HALF_PULSE_MS,
+        duration: FADE_MS,
         useNativeDriver: Platform.OS !== 'web',
         isInteraction: false,
       });
-    const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
-    pulse.start();
+    const breathing = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
+    breathing.start();
     return () => {
-      pulse.stop();
+      breathing.stop();
       opacity.setValue(1);
     };
   }, [opacity, still]);
@@ -39,8 +39,8 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function Bar({ width, height = 16 }: { width: DimensionValue; height?: number }): ReactElement {
-  const { palette } = useAppTheme();
-  return <View style={[styles.bar, { width, height, backgroundColor: palette.surfaceVariant }]} />;
+  const { colors } = useAppTheme();
+  return <View style={[styles.bar, { width, height, backgroundColor: colors.surfaceVariant }]} />;
 }
 
 export function RowSkeletons({ count }: { count: number }): ReactElement {
@@ -52,8 +52,7 @@ export function RowSkeletons({ count }: { count: number }): ReactElement {
             <Bar width="45%" />
             <Bar width="22%" />
           </View>
-          <Bar width="60%" height={12} />
-          <Bar width="24%" height={20} />
+          <Bar width="60%" />
         </Card>
       ))}
     </Skeleton>

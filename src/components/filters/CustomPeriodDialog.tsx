@@ -1,49 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countDays, type Day, type DayRange, rangeFault } from '../../../domain/period';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
-import { useTextScale } from '../../hooks/useTextScale';
-import { BORDER, RADIUS, SPACE } from '../../styles/layout';
+import { useCramped } from '../../hooks/useRoom';
+import { RADIUS, SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
-import { Dialog, DialogActions } from '../basics/Dialog';
+import { Dialog } from '../basics/Dialog';
 import { LiveText } from '../basics/LiveText';
 import { Touchable } from '../basics/Touchable';
 import { MonthCalendar } from './MonthCalendar';
-
-type End = keyof DayRange;
-
-interface EndBoxProps {
-  end: End;
-  day: Day;
-  active: boolean;
-  onPress: () => void;
-}
-
-function EndBox({ end, day, active, onPress }: EndBoxProps): ReactElement {
-  const t = useTranslate();
-  const formats = useFormats();
-  const { palette } = useAppTheme();
-  const color = active ? 'onPrimaryContainer' : 'onSurfaceVariant';
-  const frame = { flexBasis: 120 * useTextScale(), borderColor: active ? palette.primary : palette.outline };
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={active}
-      onPress={onPress}
-      fill={active ? 'primaryContainer' : undefined}
-      style={[styles.end, frame]}
-    >
-      <AppText variant="detail" color={color}>
-        {t(end)}
-      </AppText>
-      <AppText variant={active ? 'strong' : 'body'} color={color}>
-        {formats.day(day)}
-      </AppText>
-    </Touchable>
-  );
-}
 
 interface CustomPeriodDialogProps {
   initial: DayRange;
@@ -53,61 +19,68 @@ interface CustomPeriodDialogProps {
 
 export function CustomPeriodDialog({ initial, onApply, onDismiss }: CustomPeriodDialogProps): ReactElement {
   const t = useTranslate();
+  const formats = useFormats();
+  const cramped = useCramped();
   const [range, setRange] = useState(initial);
-  const [editing, setEditing] = useState<End>('from');
+  const [next, setNext] = useState<keyof DayRange>('from');
   const [month, setMonth] = useState(initial.from);
-  const fault = rangeFault(range);
+  const tooLong = rangeFault(range) !== null;
 
+  /** A tap either ends the range that has been started, or starts a new one, so none runs backwards. */
   function pick(day: Day): void {
-    setRange({ ...range, [editing]: day });
-    setEditing('to');
+    const ends = next === 'to' && day >= range.from;
+    setRange({ from: ends ? range.from : day, to: day });
+    setNext(ends ? 'from' : 'to');
   }
 
-  function edit(end: End): void {
-    setEditing(end);
-    setMonth(range[end]);
-  }
+  const ends = (
+    <View role="radiogroup" aria-label={t('period')} style={[styles.ends, !cramped && styles.paired]}>
+      {(['from', 'to'] as const).map((end) => (
+        <Touchable
+          key={end}
+          role="radio"
+          aria-checked={end === next}
+          onPress={() => {
+            setNext(end);
+            setMonth(range[end]);
+          }}
+          fill={end === next ? 'surfaceVariant' : undefined}
+          outline={end === next ? 'primary' : 'outline'}
+          frame={styles.frame}
+          style={styles.end}
+        >
+          <AppText variant="detail" color="onSurfaceVariant">
+            {t(end)}
+          </AppText>
+          <AppText variant={end === next ? 'strong' : 'body'}>{formats.day(range[end])}</AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
 
-  const footer = (
+  const actions = (
     <>
-      {' '}
-      <LiveText variant="detail" color={fault ? 'error' : 'onSurfaceVariant'} style={styles.verdict}>
-        {fault ? t(fault) : t('dayCount', { count: countDays(range) })}
+      <LiveText variant="detail" color={tooLong ? 'error' : 'onSurfaceVariant'} style={styles.verdict}>
+        {tooLong ? t('tooLong') : t('dayCount', { count: countDays(range) })}
       </LiveText>
-      <DialogActions>
-        <Button kind="plain" label={t('cancel')} onPress={onDismiss} />
-        <Button kind="filled" label={t('apply')} disabled={fault !== null} onPress={() => onApply(range)} />
-      </DialogActions>
+      <Button kind="plain" label={t('cancel')} onPress={onDismiss} />
+      <Button kind="filled" label={t('apply')} disabled={tooLong} onPress={() => onApply(range)} />
     </>
   );
 
   return (
-    <Dialog wide footer={footer} title={t('customPeriod')} onDismiss={onDismiss}>
-      <View role="radiogroup" aria-label={t('period')} style={styles.ends}>
-        {(['from', 'to'] as const).map((end) => (
-          <EndBox key={end} end={end} day={range[end]} active={editing === end} onPress={() => edit(end)} />
-        ))}
-      </View>
+    <Dialog wide title={t('customPeriod')} actions={actions} onDismiss={onDismiss}>
+      {!cramped && ends}
       <MonthCalendar month={month} onMonthChange={setMonth} range={range} onPick={pick} />
+      {cramped && ends}
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  ends: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingBottom: SPACE.sm,
-  },
-  end: {
-    flexGrow: 1,
-    flexShrink: 1,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    borderWidth: BORDER,
-    borderRadius: RADIUS.card,
-  },
-  verdict: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  ends: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  paired: { flexDirection: 'row', flexWrap: 'wrap' },
+  frame: { flexGrow: 1, borderRadius: RADIUS.card },
+  end: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  verdict: { width: '100%' },
 });

@@ -5,32 +5,27 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { useWeekStart } from '../../hooks/usePeriod';
 import { useFilters } from '../../state/filters';
-import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '../../styles/layout';
+import { RADIUS, TOUCH_TARGET } from '../../styles/layout';
+import { MAX_SIZE } from '../../styles/typography';
 import { inSameMonth, monthsAfter, weeksOfMonth } from '../../utils/monthGrid';
-import { AppText, Figure } from '../basics/AppText';
+import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
 import { Touchable } from '../basics/Touchable';
 
 const DAY_LOOKS = {
   end: { fill: 'primary', pressedFill: 'primaryPressed', text: 'onPrimary' },
-  between: { fill: undefined, pressedFill: 'primaryContainer', text: 'onPrimaryContainer' },
+  between: { fill: undefined, pressedFill: 'surface', text: 'onPrimaryContainer' },
   outside: { fill: undefined, pressedFill: undefined, text: 'onSurface' },
 } as const;
-
-const MONTH_NAME_WIDTH = 128;
 
 function DayCell({
   day,
   range,
   onPick,
-}: {
-  day: Day;
-  range: DayRange;
-  onPick: (day: Day) => void;
-}): ReactElement {
+}: { day: Day } & Pick<MonthCalendarProps, 'range' | 'onPick'>): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
   const isToday = useFilters(({ today }) => today === day);
   const ends = (['from', 'to'] as const).filter((end) => range[end] === day);
   const place = ends.length > 0 ? 'end' : day > range.from && day < range.to ? 'between' : 'outside';
@@ -38,7 +33,7 @@ function DayCell({
   // The band behind the range is rounded off at its two ends.
   const band = day >= range.from &&
     day <= range.to && [
-      { backgroundColor: palette.primaryContainer },
+      { backgroundColor: colors.primaryContainer },
       day === range.from && styles.bandStart,
       day === range.to && styles.bandEnd,
     ];
@@ -49,11 +44,13 @@ function DayCell({
         onPress={() => onPick(day)}
         fill={fill}
         pressedFill={pressedFill}
-        style={[styles.day, isToday && { borderWidth: BORDER, borderColor: palette.primary }]}
+        outline={isToday ? 'primary' : undefined}
+        frame={styles.disc}
+        style={styles.day}
       >
-        <Figure variant={place === 'end' ? 'strong' : 'body'} color={text} width={TOUCH_TARGET - SPACE.sm}>
+        <AppText variant={place === 'end' ? 'strong' : 'body'} color={text} maxSize={MAX_SIZE.day}>
           {formats.dayOfMonth(day)}
-        </Figure>
+        </AppText>
       </Touchable>
     </View>
   );
@@ -73,19 +70,26 @@ export function MonthCalendar({ month, onMonthChange, range, onPick }: MonthCale
   const weeks = weeksOfMonth(month, useWeekStart());
   const turn = (months: number) => (): void => onMonthChange(monthsAfter(month, months));
   return (
-    <View style={styles.calendar}>
+    <View testID="calendar" style={styles.calendar}>
       <View style={styles.week}>
         <IconButton icon="chevron-double-left" label={t('previousYear')} onPress={turn(-12)} />
         <IconButton icon="chevron-left" label={t('previousMonth')} onPress={turn(-1)} />
-        <Figure variant="strong" centered width={MONTH_NAME_WIDTH} style={styles.cell}>
+        <AppText variant="strong" centered maxSize={MAX_SIZE.day} style={styles.cell}>
           {formats.month(month)}
-        </Figure>
+        </AppText>
         <IconButton icon="chevron-right" label={t('nextMonth')} onPress={turn(1)} />
         <IconButton icon="chevron-double-right" label={t('nextYear')} onPress={turn(12)} />
       </View>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((day) => (
-          <AppText key={day} variant="detail" color="onSurfaceVariant" centered style={styles.cell}>
+          <AppText
+            key={day}
+            variant="detail"
+            color="onSurfaceVariant"
+            centered
+            maxSize={MAX_SIZE.day}
+            style={styles.cell}
+          >
             {formats.weekday(day)}
           </AppText>
         ))}
@@ -113,5 +117,6 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
   bandStart: { borderTopStartRadius: RADIUS.pill, borderBottomStartRadius: RADIUS.pill },
   bandEnd: { borderTopEndRadius: RADIUS.pill, borderBottomEndRadius: RADIUS.pill },
-  day: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  disc: { height: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.pill },
+  day: { alignItems: 'center', justifyContent: 'center' },
 });

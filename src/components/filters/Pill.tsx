@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
-import { BORDER, RADIUS, SPACE } from '../../styles/layout';
+import { RADIUS, SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Icon, type IconName } from '../basics/Icon';
 import { Touchable, type TouchableProps } from '../basics/Touchable';
@@ -16,13 +15,15 @@ interface PillProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-c
 
 /** A filter, filled while it narrows the list. */
 export function Pill({ label, active, icon, endIcon, ...props }: PillProps): ReactElement {
-  const { palette } = useAppTheme();
   const color = active ? 'onPrimaryContainer' : 'onSurfaceVariant';
   return (
     <Touchable
       {...props}
       fill={active ? 'primaryContainer' : undefined}
-      style={[styles.pill, { borderColor: active ? palette.primary : palette.outline }]}
+      pressedFill={active ? 'surface' : undefined}
+      outline={active ? 'primary' : 'outline'}
+      frame={{ borderRadius: RADIUS.pill }}
+      style={styles.pill}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="detail" color={color} style={styles.label}>
@@ -38,15 +39,7 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
-    borderWidth: BORDER,
-    borderRadius: RADIUS.pill,
-  },
+  pill: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
 });

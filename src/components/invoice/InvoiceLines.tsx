@@ -3,13 +3,24 @@ import type { Invoice, InvoiceItem, Payment, ReturnLine } from '../../../domain/
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { UNKNOWN } from '../../i18n/numberFormats';
-import { Figure } from '../basics/AppText';
-import { Fact } from '../basics/Fact';
-import { Rule } from '../basics/Rule';
-import { Entry } from '../records/Entry';
+import { AmountLine } from '../basics/AmountLine';
+import { AppText } from '../basics/AppText';
+import { CardDivider } from '../basics/CardDivider';
+import { Figure } from '../basics/Figure';
 import { usePaymentTitle } from '../records/PaymentRow';
 
 // What stands in the rows of an invoice's sections.
+
+function Entry({ detail, ...line }: { label: string; amount: string; detail: string }): ReactElement {
+  return (
+    <>
+      <AmountLine look="entry" {...line} />
+      <AppText variant="detail" color="onSurfaceVariant">
+        {detail}
+      </AppText>
+    </>
+  );
+}
 
 export function ItemLine({ item }: { item: InvoiceItem }): ReactElement {
   const t = useTranslate();
@@ -19,11 +30,10 @@ export function ItemLine({ item }: { item: InvoiceItem }): ReactElement {
   const tax = t('taxAtRate', { rate: percent(item.taxRate), amount: money(item.taxAmount) });
   return (
     <>
-      <Entry
-        title={name(item.name)}
-        amount={money(item.lineTotal)}
-        detail={line(times(item.qty, item.unitPrice), ...discount, tax)}
-      />
+      <AmountLine look="entry" label={name(item.name)} amount={money(item.lineTotal)} />
+      <Figure variant="detail" color="onSurfaceVariant">
+        {line(times(item.qty, item.unitPrice), ...discount, tax)}
+      </Figure>
       {seesCosts && (
         <Figure variant="detail" color="onSurfaceVariant">
           {t('unitCost', { amount: item.unitCost === null ? UNKNOWN : money(item.unitCost) })}
@@ -37,13 +47,13 @@ export function ReturnedLine({ returned }: { returned: ReturnLine }): ReactEleme
   const t = useTranslate();
   const { name, line, money, quantity, briefDateTime } = useFormats();
   const detail = line(t('quantity', { qty: quantity(returned.qty) }), briefDateTime(returned.date));
-  return <Entry title={name(returned.itemName)} amount={money(returned.amount)} detail={detail} />;
+  return <Entry label={name(returned.itemName)} amount={money(returned.amount)} detail={detail} />;
 }
 
 export function PaymentLine({ payment }: { payment: Payment }): ReactElement {
   const { name, line, money, briefDateTime } = useFormats();
   const detail = line(briefDateTime(payment.date), name(payment.issuerName));
-  return <Entry title={usePaymentTitle(payment)} amount={money(payment.amount)} detail={detail} />;
+  return <Entry label={usePaymentTitle(payment)} amount={money(payment.amount)} detail={detail} />;
 }
 
 export function TotalLines({ invoice }: { invoice: Invoice }): ReactElement {
@@ -51,15 +61,15 @@ export function TotalLines({ invoice }: { invoice: Invoice }): ReactElement {
   const { money, deduction } = useFormats();
   return (
     <>
-      <Fact figure label={t('subtotal')} value={money(invoice.subtotal)} />
-      <Fact figure label={t('tax')} value={money(invoice.taxTotal)} />
-      <Fact figure strong label={t('grandTotal')} value={money(invoice.total)} />
-      <Fact figure label={t('returnedTotal')} value={deduction(invoice.returnedTotal)} />
-      <Fact figure label={t('paidTotal')} value={deduction(invoice.paid)} />
-      <Rule />
-      <Fact figure strong label={t('remaining')} value={money(invoice.remaining)} />
+      <AmountLine label={t('subtotal')} amount={money(invoice.subtotal)} />
+      <AmountLine label={t('tax')} amount={money(invoice.taxTotal)} />
+      <AmountLine look="strong" label={t('grandTotal')} amount={money(invoice.total)} />
+      <AmountLine label={t('returnedTotal')} amount={deduction(invoice.returnedTotal)} />
+      <AmountLine label={t('paidTotal')} amount={deduction(invoice.paid)} />
+      <CardDivider />
+      <AmountLine look="strong" label={t('remaining')} amount={money(invoice.remaining)} />
       {invoice.overpaid > 0 && (
-        <Fact figure strong label={t('owedToCustomer')} value={money(invoice.overpaid)} />
+        <AmountLine look="strong" label={t('owedToCustomer')} amount={money(invoice.overpaid)} />
       )}
     </>
   );

@@ -1,87 +1,78 @@
-import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { SectionList, type SectionListRenderItemInfo, StyleSheet } from 'react-native';
 import type { Invoice } from '../../../domain/records';
 import { useTranslate } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import type { Refresh } from '../../hooks/useRefresh';
-import type { StringKey } from '../../i18n/translator';
+import type { StringKey, Translate } from '../../i18n/translator';
 import { AppText } from '../basics/AppText';
-import { CardSlice } from '../basics/Card';
+import { Card } from '../basics/Card';
 import { SectionTitle } from '../basics/SectionTitle';
 import { useScrollProps } from '../layout/useScrollProps';
 import { ItemLine, PaymentLine, ReturnedLine, TotalLines } from './InvoiceLines';
 
-interface Slice {
-  section: StringKey;
-  position: number;
-  last: boolean;
-  draw: () => ReactElement;
+interface Section {
+  title: StringKey;
+  data: ReactElement[];
 }
 
-function Remark({ text }: { text: StringKey }): ReactElement {
-  return <AppText color="onSurfaceVariant">{useTranslate()(text)}</AppText>;
-}
-
-/** A section's rows. With none, it shows the remark, or is left out where there is no remark. */
-function section<Line>(
-  name: StringKey,
-  lines: Line[],
-  draw: (line: Line) => ReactElement,
-  remark?: StringKey,
-): Slice[] {
-  if (lines.length === 0 && remark) return section(name, [remark], (text) => <Remark text={text} />);
-  return lines.map((line, position) => ({
-    section: name,
-    position,
-    last: position === lines.length - 1,
-    draw: () => draw(line),
-  }));
-}
-
-function slicesOf(invoice: Invoice, seesPayments: boolean): Slice[] {
-  const noPayments = seesPayments ? 'noInvoicePayments' : 'noPermission';
+function sectionsOf(invoice: Invoice, seesPayments: boolean, t: Translate): Section[] {
+  const orRemark = (lines: ReactElement[], remark: StringKey): ReactElement[] =>
+    lines.length > 0
+      ? lines
+      : [
+          <AppText key={remark} color="onSurfaceVariant">
+            {t(remark)}
+          </AppText>,
+        ];
+  const items = invoice.items.map((item, index) => <ItemLine key={index} item={item} />);
+  const returns = invoice.returns.map((line, index) => <ReturnedLine key={index} returned={line} />);
+  const payments = invoice.payments.map((payment, index) => <PaymentLine key={index} payment={payment} />);
   return [
-    ...section('items', invoice.items, (item) => <ItemLine item={item} />, 'noItems'),
-    ...section('returns', invoice.returns, (returned) => <ReturnedLine returned={returned} />),
-    ...section('totals', [invoice], () => <TotalLines invoice={invoice} />),
-    ...section('payments', invoice.payments, (payment) => <PaymentLine payment={payment} />, noPayments),
+    { title: 'items', data: orRemark(items, 'noItems') },
+    ...(returns.length > 0 ? [{ title: 'returns' as const, data: returns }] : []),
+    { title: 'totals', data: [<TotalLines key="totals" invoice={invoice} />] },
+    { title: 'payments', data: orRemark(payments, seesPayments ? 'noInvoicePayments' : 'noPermission') },
   ];
 }
 
-const SliceRow = memo(function SliceRow({ slice }: { slice: Slice }): ReactElement {
-  const t = useTranslate();
-  const first = slice.position === 0;
+/** Each row is a slice of its section's card, so that only those in view are drawn. */
+function renderSlice({ item, index, section }: SectionListRenderItemInfo<ReactElement>): ReactElement {
   return (
-    <>
-      {first && <SectionTitle>{t(slice.section)}</SectionTitle>}
-      <CardSlice first={first} last={slice.last}>
-        {slice.draw()}
-      </CardSlice>
-    </>
+    <Card style={[index > 0 && styles.continued, index < section.data.length - 1 && styles.continues]}>
+      {item}
+    </Card>
   );
-});
-
-const renderSlice = ({ item }: { item: Slice }): ReactElement => <SliceRow slice={item} />;
-const keyOf = (slice: Slice): string => `${slice.section} ${slice.position}`;
+}
 
 interface InvoiceSectionsProps {
   invoice: Invoice | undefined;
-  header: ReactNode;
+  header: ReactElement;
   refresh: Refresh;
 }
 
-/** Items, returns, totals and payments as one list, so that a thousand lines open as fast as ten. */
 export function InvoiceSections({ invoice, header, refresh }: InvoiceSectionsProps): ReactElement {
+  const t = useTranslate();
   const seesPayments = usePermission('view_payments');
-  const slices = useMemo(() => invoice && slicesOf(invoice, seesPayments), [invoice, seesPayments]);
+  const sections = useMemo(
+    () => (invoice ? sectionsOf(invoice, seesPayments, t) : []),
+    [invoice, seesPayments, t],
+  );
   return (
-    <FlatList
+    <SectionList<ReactElement, Section>
       {...useScrollProps(refresh)}
-      data={slices}
-      keyExtractor={keyOf}
+      sections={sections}
       renderItem={renderSlice}
+      renderSectionHeader={({ section }) => <SectionTitle>{t(section.title)}</SectionTitle>}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={20}
       windowSize={7}
-      ListHeaderComponent={<>{header}</>}
+      ListHeaderComponent={header}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  continued: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  continues: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

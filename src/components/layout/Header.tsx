@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Appbar } from 'react-native-paper';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFormats, useTranslate } from '../../hooks/useLocale';
+import { useTranslate } from '../../hooks/useLocale';
 import { CAN_PULL, type Refresh } from '../../hooks/useRefresh';
+import { directionOfText } from '../../i18n/bidi';
 import { useSession } from '../../state/session';
-import { HEADER_HEIGHT, PAGE_COLUMN, PAGE_MARGIN, SPACE } from '../../styles/layout';
+import { HEADER_HEIGHT, PAGE_COLUMN, SPACE } from '../../styles/layout';
+import { MAX_SIZE } from '../../styles/typography';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
 
@@ -17,59 +19,59 @@ export interface HeaderProps {
 
 export function Header({ title, onBack, refresh }: HeaderProps): ReactElement {
   const t = useTranslate();
-  const { name } = useFormats();
-  const { palette } = useAppTheme();
-  const { top } = useSafeAreaInsets();
-  const storeName = useSession(({ session }) => session?.storeName);
-  const button = CAN_PULL ? undefined : refresh;
+  const { colors } = useAppTheme();
+  const store = useSession(({ session }) => session?.storeName);
   return (
-    <View role="banner" style={{ paddingTop: top, backgroundColor: palette.header }}>
-      <View style={[styles.bar, onBack && styles.withBack, button && styles.withButton]}>
-        {onBack && <IconButton onHeader icon="arrow-left" label={t('back')} onPress={onBack} />}
-        <View style={styles.words}>
-          <AppText role="heading" aria-level={1} variant="title" color="onHeader" style={styles.text}>
-            {title}
+    <Appbar.Header role="banner" mode="small" style={[styles.bar, { backgroundColor: colors.header }]}>
+      {onBack && <IconButton onHeader icon="arrow-left" label={t('back')} onPress={onBack} />}
+      <View style={[styles.words, onBack && styles.afterBack]}>
+        <AppText
+          color="onHeader"
+          numberOfLines={1}
+          role="heading"
+          aria-level={1}
+          variant="title"
+          maxSize={MAX_SIZE.title}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {store && !onBack && (
+          // In its own direction, so that a long name loses its end and not its start.
+          <AppText
+            color="onHeader"
+            numberOfLines={1}
+            variant="detail"
+            maxSize={MAX_SIZE.store}
+            style={{ flexShrink: 1, writingDirection: directionOfText(store) }}
+          >
+            {store}
           </AppText>
-          {storeName && !onBack && (
-            <AppText variant="detail" color="onHeader" numberOfLines={1} style={styles.text}>
-              {name(storeName)}
-            </AppText>
-          )}
-        </View>
-        {button && (
-          <IconButton
-            onHeader
-            icon="refresh"
-            label={t('refresh')}
-            onPress={button.start}
-            disabled={!button.enabled || button.refreshing}
-          />
         )}
       </View>
-    </View>
+      {refresh && !CAN_PULL && (
+        <IconButton
+          onHeader
+          icon="refresh"
+          label={t('refresh')}
+          onPress={refresh.start}
+          disabled={!refresh.enabled || refresh.refreshing}
+        />
+      )}
+    </Appbar.Header>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    ...PAGE_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    minHeight: HEADER_HEIGHT,
-    paddingStart: PAGE_MARGIN,
-    paddingEnd: PAGE_MARGIN,
-  },
-  withBack: { paddingStart: SPACE.xs },
-  withButton: { paddingEnd: SPACE.xs },
+  bar: { ...PAGE_COLUMN, height: HEADER_HEIGHT },
   words: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACE.md,
-    paddingVertical: SPACE.xs,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
   },
-  text: { flexShrink: 1 },
+  title: { flexShrink: 0 },
+  afterBack: { paddingHorizontal: SPACE.xs },
 });

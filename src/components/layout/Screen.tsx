@@ -11,9 +11,9 @@ interface ScreenProps extends HeaderProps {
 }
 
 export function Screen({ showsData, children, ...header }: ScreenProps): ReactElement {
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
   return (
-    <View style={[styles.fill, { backgroundColor: palette.background }]}>
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <Header {...header} />
       <View role="main" style={styles.fill}>
         <OfflineBanner stale={showsData} />

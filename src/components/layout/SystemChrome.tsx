@@ -9,14 +9,14 @@ import { usePreferences } from '../../state/preferences';
 
 /** Makes what the phone draws follow the app's appearance, and then lets the splash go. */
 export function SystemChrome(): ReactElement {
-  const { palette, dark } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const appearance = usePreferences((preferences) => preferences.appearance);
 
   useLayoutEffect(
     () => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     [appearance],
   );
-  useLayoutEffect(() => void setBackgroundColorAsync(palette.background), [palette]);
+  useLayoutEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
   useEffect(() => hideSplash(), []);
 
   // Both styles name the colour of the icons. The status bar is always over a deep blue header.

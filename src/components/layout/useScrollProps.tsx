@@ -5,7 +5,7 @@ import { PAGE_CONTENT } from '../../styles/layout';
 
 /** What every scrolling page shares: its margins, and the scroll bar and spinner in the app's appearance. */
 export function useScrollProps(refresh?: Refresh): ScrollViewProps {
-  const { palette, dark } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const pull = CAN_PULL ? refresh : undefined;
   return {
     testID: 'page',
@@ -19,9 +19,9 @@ export function useScrollProps(refresh?: Refresh): ScrollViewProps {
         enabled={pull.enabled}
         refreshing={pull.refreshing}
         onRefresh={pull.start}
-        tintColor={palette.primary}
-        colors={[palette.primary]}
-        progressBackgroundColor={palette.raised}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.raised}
       />
     ),
   };

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Summary } from '../../../domain/records';
 import type { Remote } from '../../hooks/remote';
 import { useFormats } from '../../hooks/useLocale';
 import { usePeriod } from '../../hooks/usePeriod';
-import { SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
+import { SplitLine } from '../basics/SplitLine';
 import { GapNotice } from '../feedback/GapNotice';
 import { PeriodPicker } from '../filters/PeriodPicker';
 import { Tiles } from './Tiles';
@@ -17,25 +16,14 @@ export function PeriodTotals({ summary }: { summary: Remote<Summary> }): ReactEl
   const loading = summary.gap === 'loading';
   return (
     <>
-      <View style={styles.period}>
+      <SplitLine>
         <PeriodPicker datesShownBeside />
-        <AppText variant="detail" color="onSurfaceVariant" style={styles.dates}>
+        <AppText variant="detail" color="onSurfaceVariant">
           {formats.range(range)}
         </AppText>
-      </View>
+      </SplitLine>
       {!loading && <GapNotice of={summary} />}
       {(loading || summary.data) && <Tiles summary={summary.data} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  period: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
-  },
-  dates: { flexShrink: 1 },
-});

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { Expense } from '../../../domain/records';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { UNKNOWN } from '../../i18n/numberFormats';
+import { AmountLine } from '../basics/AmountLine';
 import { AppText } from '../basics/AppText';
 import { Card } from '../basics/Card';
+import { CardDivider } from '../basics/CardDivider';
 import { Fact } from '../basics/Fact';
-import { Rule } from '../basics/Rule';
 import { SectionTitle } from '../basics/SectionTitle';
-import { Headline } from './Headline';
 
 export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
   const t = useTranslate();
@@ -16,9 +16,9 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
     <>
       <Card>
         <AppText variant="title">{name(expense.type)}</AppText>
-        <Rule />
-        <Headline label={t('amount')} amount={money(expense.amount)} />
-        <Fact figure label={t('tax')} value={money(expense.tax)} />
+        <CardDivider />
+        <AmountLine look="headline" label={t('amount')} amount={money(expense.amount)} />
+        <AmountLine label={t('tax')} amount={money(expense.tax)} />
         <AppText variant="detail" color="onSurfaceVariant">
           {t('includesTax')}
         </AppText>

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import type { Expense } from '../../../domain/records';
 import { useFormats } from '../../hooks/useLocale';
-import { useOpen } from '../../hooks/useOpen';
-import { RecordRow } from './Entry';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { RecordRow } from './RecordRow';
 
 export const ExpenseRow = memo(function ExpenseRow({ item }: { item: Expense }): ReactElement {
   const { name, line, money, briefDateTime } = useFormats();
-  const open = useOpen();
+  const open = useOpenRecord();
   return (
     <RecordRow
       title={name(item.type)}

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import type { Payment } from '../../../domain/records';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
-import { useOpen } from '../../hooks/useOpen';
-import { RecordRow } from './Entry';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { RecordRow } from './RecordRow';
 
 /** The method, marked when the money went back to the customer. */
 export function usePaymentTitle({ method, amount }: Payment): string {
@@ -13,7 +13,7 @@ export function usePaymentTitle({ method, amount }: Payment): string {
 
 export const PaymentRow = memo(function PaymentRow({ item }: { item: Payment }): ReactElement {
   const { name, code, line, money, briefDateTime } = useFormats();
-  const open = useOpen();
+  const open = useOpenRecord();
   return (
     <RecordRow
       title={usePaymentTitle(item)}

@@ -18,10 +18,10 @@ const CHIPS = {
 /** A colour, an icon and a word, so that it reads without the colour. */
 function Chip({ kind }: { kind: keyof typeof CHIPS }): ReactElement {
   const t = useTranslate();
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
   const { text, word } = CHIPS[kind];
   return (
-    <View style={[styles.chip, { backgroundColor: palette[kind] }]}>
+    <View style={[styles.chip, { backgroundColor: colors[kind] }]}>
       <Glyph name={kind} size={14 * useTextScale()} color={text} />
       <AppText variant="chip" color={text}>
         {t(word)}
@@ -40,7 +40,7 @@ export function StatusChips({ invoice }: { invoice: InvoiceSummary }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, flexGrow: 1, flexShrink: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -35,12 +35,12 @@ export function AppearancePreview({
   appearance: Appearance;
   chosen: boolean;
 }): ReactElement {
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
   const schemes: Scheme[] = appearance === 'system' ? ['light', 'dark'] : [appearance];
   const width = WIDTH / schemes.length;
   return (
-    <View aria-hidden style={[styles.ring, { borderColor: chosen ? palette.primary : CLEAR }]}>
-      <View style={[styles.frame, { borderColor: palette.outline }]}>
+    <View aria-hidden style={[styles.ring, { borderColor: chosen ? colors.primary : CLEAR }]}>
+      <View style={[styles.frame, { borderColor: colors.outline }]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
           {schemes.map((scheme, index) => (
             <Miniature key={scheme} scheme={scheme} x={index * width} width={width} />

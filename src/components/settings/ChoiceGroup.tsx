@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card } from '../basics/Card';
 import { type Choice, RadioRow } from '../basics/RadioRow';
 import { SectionTitle } from '../basics/SectionTitle';
@@ -20,7 +19,7 @@ export function ChoiceGroup<Value extends string>({
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <Card role="radiogroup" aria-label={title} style={styles.group}>
+      <Card flush role="radiogroup" aria-label={title}>
         {choices.map(({ value, label }) => (
           <RadioRow key={value} label={label} checked={value === chosen} onPress={() => onChoose(value)} />
         ))}
@@ -28,5 +27,3 @@ export function ChoiceGroup<Value extends string>({
     </>
   );
 }
-
-const styles = StyleSheet.create({ group: { paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' } });

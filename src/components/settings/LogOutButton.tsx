@@ -5,7 +5,7 @@ import { logOut } from '../../state/auth';
 import { SPACE } from '../../styles/layout';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
-import { Dialog, DialogActions } from '../basics/Dialog';
+import { Dialog } from '../basics/Dialog';
 
 export function LogOutButton(): ReactElement {
   const t = useTranslate();
@@ -18,11 +18,11 @@ export function LogOutButton(): ReactElement {
         <Dialog
           title={t('logOutQuestion')}
           onDismiss={dismiss}
-          footer={
-            <DialogActions>
+          actions={
+            <>
               <Button kind="plain" label={t('cancel')} onPress={dismiss} />
               <Button kind="danger" label={t('logOut')} onPress={() => logOut()} />
-            </DialogActions>
+            </>
           }
         >
           <AppText color="onSurfaceVariant" style={styles.consequence}>

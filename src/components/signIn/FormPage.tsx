@@ -19,7 +19,7 @@ interface FormPageProps {
 }
 
 export function FormPage({ top, children, error, button }: FormPageProps): ReactElement {
-  const { palette } = useAppTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const typing = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
@@ -28,9 +28,9 @@ export function FormPage({ top, children, error, button }: FormPageProps): React
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      style={[styles.fill, { backgroundColor: palette.background }]}
+      style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <View style={{ height: insets.top, backgroundColor: palette.header }} />
+      <View style={{ height: insets.top, backgroundColor: colors.header }} />
       <ScrollView
         {...useScrollProps()}
         ref={scroller}

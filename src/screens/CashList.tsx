@@ -1,31 +1,31 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { CashList } from '../../../domain/permissions';
-import { useIsFiltered } from '../../hooks/useCashLists';
-import { useTranslate } from '../../hooks/useLocale';
-import type { PagedList } from '../../hooks/usePagedList';
-import { useRefresh } from '../../hooks/useRefresh';
-import { EmptyState } from '../feedback/EmptyState';
-import { CashFilterBar } from '../filters/CashFilterBar';
-import { Screen } from '../layout/Screen';
-import { RecordList } from './RecordList';
+import type { CashList as CashListName } from '../../domain/permissions';
+import { useIsFiltered } from '../hooks/useCashLists';
+import { useTranslate } from '../hooks/useLocale';
+import type { PagedList } from '../hooks/usePagedList';
+import { useRefresh } from '../hooks/useRefresh';
+import { EmptyState } from '../components/feedback/EmptyState';
+import { CashFilterBar } from '../components/filters/CashFilterBar';
+import { Screen } from '../components/layout/Screen';
+import { RecordList } from '../components/records/RecordList';
 
 const EMPTY = {
   payments: { icon: 'credit-card-outline', title: 'noPayments' },
   expenses: { icon: 'wallet-outline', title: 'noExpenses' },
 } as const;
 
-interface CashListScreenProps<Item> {
-  name: CashList;
+interface CashListProps<Item> {
+  name: CashListName;
   list: PagedList<Item>;
   Row: ComponentType<{ item: Item }>;
 }
 
 /** What Payments and Expenses are both made of. */
-export function CashListScreen<Item extends { id: string }>({
+export function CashList<Item extends { id: string }>({
   name,
   list,
   Row,
-}: CashListScreenProps<Item>): ReactElement {
+}: CashListProps<Item>): ReactElement {
   const t = useTranslate();
   const refresh = useRefresh(list.reload);
   const hint = useIsFiltered(name) ? 'filteredHint' : 'emptyHint';

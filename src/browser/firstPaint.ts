@@ -1,7 +1,7 @@
 // Built into a small script that the browser runs before it draws the page or loads the app.
-import { parsePreferences, PREFERENCES_KEY } from './src/state/storedPreferences';
-import { schemeFor } from './src/styles/appearance';
-import { paintPage } from './src/styles/paintPage';
+import { parsePreferences, PREFERENCES_KEY } from '../state/storedPreferences';
+import { schemeFor } from '../styles/appearance';
+import { paintPage } from '../styles/paintPage';
 
 function storedText(): string | null {
   try {

@@ -1,0 +1,23 @@
+import { useWindowDimensions } from 'react-native';
+import { cardContentWidth, MAX_PAGE_WIDTH, SPACE, TOUCH_TARGET } from '../styles/layout';
+import { largestFittingSize, MAX_SIZE, widthInEms } from '../styles/typography';
+import { useTextScale } from './useTextScale';
+import { useTextStyle } from './useTextStyle';
+
+const CRAMPED_HEIGHT = 480;
+
+/** Whether the screen holds few lines of the reader's text, so that what is fixed on it must be brief. */
+export function useCramped(): boolean {
+  return useWindowDimensions().height / useTextScale() < CRAMPED_HEIGHT;
+}
+
+/** The largest size at which the amounts in a text stay whole inside a card. */
+export function useFittingSize(text: string): number {
+  return largestFittingSize(text, cardContentWidth(useWindowDimensions().width));
+}
+
+/** Whether a title fits the header's one line, between its two buttons. */
+export function useFitsHeader(title: string): boolean {
+  const room = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH) - 2 * (TOUCH_TARGET + SPACE.sm);
+  return widthInEms(title) * useTextStyle('title', MAX_SIZE.title).fontSize <= room;
+}
