@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../domain/period';
 import type { StoreClock } from '../StoreClock';
 
 const ISO_DATE =
-  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|([+-])([01]\d)(?::?([0-5]\d))?)?)?$/i;
+  /^(\d{4})-(0[1-9]|1[0-2])-(\d\d)(?:[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,3})\d*)?)? ?(Z|([+-])([01]\d)(?::?([0-5]\d))?)?)?$/i;
 
 const FIRST_TIME = Date.UTC(1900, 0);
 const END_TIME = Date.UTC(9999, 0);
@@ -25,12 +25,13 @@ export function inKeptYears({ wallTime }: WrittenDate): boolean {
 
 /** Reads ISO 8601, with `T` or a space. Null when the text is no such date. */
 export function parseIsoDate(text: string): WrittenDate | null {
-  const [, day, time = '00:00', seconds = '00', fraction = '', zone, sign, hours = 0, minutes = 0] =
-    ISO_DATE.exec(text.trim()) ?? [];
-  if (!day) return null;
-  const wallTime = Date.parse(`${day}T${time}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}Z`);
-  // Date.parse rolls 30 February over into March.
-  if (new Date(wallTime).getUTCDate() !== Number(day.slice(8))) return null;
-  const offset = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
-  return { wallTime, offsetMinutes: zone ? offset : null };
+  const parts = ISO_DATE.exec(text.trim());
+  if (!parts) return null;
+  const part = (index: number): number => Number(parts[index] ?? 0);
+  const midnight = Date.UTC(part(1), part(2) - 1, part(3));
+  // Date.UTC rolls 30 February over into March, and takes the year 27 for 1927.
+  if (part(1) < 100 || part(3) < 1 || (part(3) > 28 && midnight >= Date.UTC(part(1), part(2)))) return null;
+  const time = (part(4) * 60 + part(5)) * MINUTE_MS + part(6) * 1000 + Number(parts[7]?.padEnd(3, '0') ?? 0);
+  const offset = (parts[9] === '-' ? -1 : 1) * (part(10) * 60 + part(11));
+  return { wallTime: midnight + time, offsetMinutes: parts[8] ? offset : null };
 }
