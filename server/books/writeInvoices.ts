@@ -19,6 +19,8 @@ export interface InvoiceEvents {
   onPaymentTaken?: (invoiceId: string, paymentId: string, ownerId: string) => void;
 }
 
+const TAKEN = ['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
+
 const deleteInvoice = prepared((slot: Slot<RecordKey>) =>
   queries
     .deleteFrom('invoices')
@@ -65,7 +67,7 @@ function writePayments(books: Books, invoice: InvoiceRecord, { onPaymentTaken }:
     try {
       insertPayment(db, row);
     } catch (error) {
-      if (codeOf(error) !== 'SQLITE_CONSTRAINT_PRIMARYKEY' || !onPaymentTaken) throw error;
+      if (!TAKEN.includes(codeOf(error) ?? '') || !onPaymentTaken) throw error;
       for (const owner of selectPaymentOwner(db, { tin, id: payment.id }))
         onPaymentTaken(invoice.id, payment.id, owner.invoice_id);
     }

@@ -7,17 +7,18 @@ const CASH_COLUMNS = `at integer not null, amount integer not null, tin text not
   sort_key text not null, method text not null, method_key text not null, issuer_id text not null,
   issuer_name text not null`;
 
-/** One index for each mix of a list's filters, so that a rare mix reads no more rows than it returns. */
+const CASH_MIXES = ['method_key, ', 'issuer_id, ', 'method_key, issuer_id, '];
+
+/**
+ * One index for each mix of a list's filters, so that a rare mix reads no more rows than it returns. Payments and
+ * expenses are stored in page order, and need none for the whole list.
+ */
 const PAGE_INDEXES = {
   invoices: ['', 'status, has_returns, '],
-  payments: ['', 'method_key, ', 'issuer_id, ', 'method_key, issuer_id, '],
-  expenses: [
-    ...['', 'method_key, ', 'issuer_id, ', 'method_key, issuer_id, '].flatMap((mix) => [
-      mix,
-      `${mix}type_key, `,
-    ]),
-  ],
+  payments: CASH_MIXES,
+  expenses: ['type_key, ', ...CASH_MIXES.flatMap((mix) => [mix, `${mix}type_key, `])],
 };
+const IN_PAGE_ORDER = 'unique (tin, id), primary key (tin, at, sort_key, id)) strict, without rowid';
 
 const STEPS = [
   `alter table stores add revision text not null default ''`,
@@ -44,10 +45,10 @@ const STEPS = [
   // A search visits every segment of the index, so these keep the segments few.
   `insert into invoice_search (invoice_search, rank) values ('hashsize', 33554432), ('automerge', 2), ('crisismerge', 4)`,
   `create table payments (${CASH_COLUMNS}, invoice_id text not null, invoice_number text not null,
-    primary key (tin, id)) strict`,
+    ${IN_PAGE_ORDER}`,
   `create index payments_of_invoice on payments (tin, invoice_id)`,
   `create table expenses (tax integer not null, ${CASH_COLUMNS}, digest text not null, type text not null,
-    type_key text not null, reference text, note text, primary key (tin, id)) strict`,
+    type_key text not null, reference text, note text, ${IN_PAGE_ORDER}`,
   ...Object.entries(PAGE_INDEXES).flatMap(([list, mixes]) =>
     mixes.map(
       (mix) =>
@@ -61,11 +62,10 @@ const STEPS = [
   // Fixed statistics, so that plans do not drift with the data: each filter narrows an index tenfold.
   `delete from sqlite_stat1`,
   `insert into sqlite_stat1
-    select list.tbl_name, list.name, '10000000 ' || (
+    select lists.value, iif(list.origin = 'pk', lists.value, list.name), '10000000 ' || (
       select group_concat(iif(name in ('at', 'sort_key', 'id', 'invoice_id', 'credit_for'), 1, 1000000 / cast(pow(10, seqno) as integer)), ' ')
       from pragma_index_info(list.name))
-    from sqlite_schema as list
-    where list.type = 'index' and list.tbl_name in ('invoices', 'payments', 'expenses')`,
+    from json_each('["invoices", "payments", "expenses"]') as lists, pragma_index_list(lists.value) as list`,
   `analyze sqlite_schema`,
 ];
 
