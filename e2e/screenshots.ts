@@ -12,14 +12,14 @@ async function tour(browser, address, preferences, tin) {
   const shots = {};
   const shoot = async (name) => {
     await phone.settled();
+    await page.mouse.move(0, 0);
+    await expect(page.locator('[data-paper-ripple]')).toHaveCount(0);
     shots[name] = (await page.screenshot()).toString('base64');
   };
   await phone.open({ preferences, time: null });
   await phone.signIn('owner', tin);
   await shoot('overview');
-  await phone.tab('invoices');
-  await phone.choose('period', phone.t('allDates'));
-  await phone.choose('status', phone.t('stillOwed'));
+  await phone.screen.getByRole('button', { name: phone.t('totalOwed') }).click();
   await shoot('invoices');
   await phone.choose('status', phone.t('partial'));
   await page.getByRole('checkbox').click();

@@ -1,12 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import { installation } from '../../server/__tests__/support/command';
 import { STORES } from '../../server/__tests__/support/stores';
+import { FIGURE_STORES } from './figureStores';
 import { HARD_STORES } from './hardStores';
 import { Phone } from './Phone';
 
 async function runShop(provide) {
   const shop = installation();
-  await shop.load(...STORES, ...HARD_STORES);
+  await shop.load(...STORES, ...HARD_STORES, ...FIGURE_STORES);
   await provide({ ...shop, ...(await shop.serve()) });
   await shop.close();
 }

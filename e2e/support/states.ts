@@ -1,6 +1,7 @@
 // Every screen and state of the app. A new one joins this table, and is then audited in both
 // appearances and both languages, and at the smallest width with the largest text.
 import { expect } from '@playwright/test';
+import { FIGURES_TIN, SILENT_TIN } from './figureStores';
 import { LONG_TIN } from './hardStores';
 
 const shows = (phone, key) => expect(phone.text(key)).toBeVisible();
@@ -10,17 +11,24 @@ const isLoading = (phone) => expect(phone.page.getByRole('progressbar').first())
 async function onTab(phone, tab, who, tin) {
   await phone.signIn(who, tin);
   await phone.settled();
-  await phone.tab(tab);
+  if (tab !== 'overview') await phone.tab(tab);
 }
 
 async function onList(phone, tab, who, tin) {
   await onTab(phone, tab, who, tin);
   await hasRows(phone);
+  await phone.settled();
 }
 
 async function onDetail(phone, tab, who, tin, shown = 'items') {
   await onList(phone, tab, who, tin);
   await phone.rows.first().click();
+  await shows(phone, shown);
+}
+
+async function onInvoice(phone, number, shown) {
+  await onList(phone, 'overview', 'owner', FIGURES_TIN);
+  await phone.row(number).click();
   await shows(phone, shown);
 }
 
@@ -73,7 +81,7 @@ export const STATES = {
     await onRelaunch(phone, () => phone.fail(/auth\/refresh/));
     await shows(phone, 'loadFailed');
   },
-  overview: (phone) => onList(phone, 'overview'),
+  overview: (phone) => onList(phone, 'overview', 'owner', FIGURES_TIN),
   'overview with huge amounts': (phone) => onList(phone, 'overview', 'owner', '5678'),
   'overview with locked tiles': async (phone) => {
     await onTab(phone, 'overview', 'teller');
@@ -97,7 +105,29 @@ export const STATES = {
     await onList(phone, 'overview');
     await phone.fail();
     await phone.button('refresh').click();
-    await shows(phone, 'stale');
+    await shows(phone, 'loadFailed');
+  },
+  'overview while Retry waits': async (phone) => {
+    await STATES['overview after a failed refresh'](phone);
+    await phone.stall();
+    await phone.button('retry').click();
+    await isLoading(phone);
+  },
+  'overview while it catches up with an import': async (phone) => {
+    await onList(phone, 'overview');
+    await phone.stall(/invoices/);
+    await phone.page.route(/summary/, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, headers: { ...response.headers(), 'store-revision': 'newer' } });
+    });
+    await phone.button('refresh').click();
+    await expect(phone.screen.getByTestId('updating')).toBeVisible();
+  },
+  'overview of last month': async (phone) => {
+    await onList(phone, 'overview', 'owner', FIGURES_TIN);
+    await phone.button('previousPeriod').click();
+    await expect(phone.rows).toHaveCount(1);
+    await phone.settled();
   },
   'period picker': async (phone) => {
     await onList(phone, 'invoices');
@@ -137,6 +167,11 @@ export const STATES = {
     await phone.field('searchInvoices').fill('zzz');
     await shows(phone, 'noInvoiceMatches');
   },
+  'invoices with credit notes and more on other dates': async (phone) => {
+    await onList(phone, 'invoices', 'owner', FIGURES_TIN);
+    await phone.field('searchInvoices').fill('nour');
+    await shows(phone, 'showAllDates');
+  },
   'invoices offline': async (phone) => {
     await onList(phone, 'invoices');
     await phone.setOffline(true);
@@ -151,6 +186,9 @@ export const STATES = {
     await phone.findInvoice('cedar');
     await shows(phone, 'owedToCustomer');
   },
+  'invoice detail with a credit note': (phone) => onInvoice(phone, 'INV-4709', 'adjustment'),
+  'invoice detail with tax included': (phone) => onInvoice(phone, 'INV-4712', 'taxIncluded'),
+  'credit note detail': (phone) => onInvoice(phone, 'CN-87', 'creditedInvoice'),
   'invoice detail with huge amounts': (phone) => onDetail(phone, 'invoices', 'owner', '5678'),
   'invoice detail loading': async (phone) => {
     await phone.stall(/invoices\//);
@@ -168,6 +206,21 @@ export const STATES = {
     for (const day of [1, 28]) await phone.day(day).click();
     await phone.button('apply').click();
     await expect(phone.row(phone.t('refund'))).toBeVisible();
+  },
+  'payments whose sum failed': async (phone) => {
+    await phone.fail(/totals/);
+    await onList(phone, 'payments');
+    await shows(phone, 'loadFailed');
+  },
+  'payments that no filter matches': async (phone) => {
+    await onList(phone, 'payments');
+    await phone.choose('issuer', 'Rana');
+    await phone.choose('method', 'Cash');
+    await shows(phone, 'noPaymentsFiltered');
+  },
+  'expenses with no update from the back office': async (phone) => {
+    await onTab(phone, 'expenses', 'owner', SILENT_TIN);
+    await shows(phone, 'notReported');
   },
   'payments empty': async (phone) => {
     await onTab(phone, 'payments', 'owner', '0007');

@@ -9,7 +9,8 @@ interface OpenRecord {
 export function useOpenRecord(): OpenRecord {
   const navigation = useNavigation<NavigationProp<StackParamList>>();
   return {
-    invoice: (id, number) => navigation.navigate('InvoiceDetail', { id, number }),
+    // A link back to an invoice that is already open returns to it.
+    invoice: (id, number) => navigation.navigate('InvoiceDetail', { id, number }, { pop: true }),
     expense: (id) => navigation.navigate('ExpenseDetail', { id }),
   };
 }

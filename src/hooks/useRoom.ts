@@ -11,9 +11,9 @@ export function useCramped(): boolean {
   return useWindowDimensions().height / useTextScale() < CRAMPED_HEIGHT;
 }
 
-/** The largest size at which the amounts in a text stay whole inside a card. */
-export function useFittingSize(text: string): number {
-  return largestFittingSize(text, cardContentWidth(useWindowDimensions().width));
+/** The largest size at which the amounts in a text stay whole inside a card, with some of its width `taken`. */
+export function useFittingSize(text: string, taken: number = 0): number {
+  return largestFittingSize(text, cardContentWidth(useWindowDimensions().width) - taken);
 }
 
 /** Whether a title fits the header's one line, between its two buttons. */

@@ -29,22 +29,25 @@ function asWritten(text: string): string {
 }
 
 export interface Isolation {
-  /** A name or note from the back office, in whichever script. */
+  /** A name or note from the back office, in whichever script. A blank one gives ''. */
   name: (text: string) => string;
   /** An invoice number, reference, email or TIN, exactly as issued. */
   code: (text: string) => string;
-  /** Facts on one line, in reading order. */
+  /** Facts on one line, in reading order, without those that are blank. */
   line: (...parts: string[]) => string;
 }
 
 export function isolationFor(language: Language): Isolation {
   const arabic = language === 'ar';
   const where = (isolate: (text: string) => string) => (text: string) =>
-    arabic || AFFECTS_DIRECTION.test(text) ? isolate(text) : text;
+    text.trim() && (arabic || AFFECTS_DIRECTION.test(text) ? isolate(text) : text);
   return {
     name: where(asWritten),
     code: where(leftToRight),
     // A middle dot beside Arabic-Indic digits would read as a zero.
-    line: (...parts) => (arabic ? rightToLeft(parts.join('، ')) : parts.join(' · ')),
+    line: (...parts) => {
+      const joined = parts.filter(Boolean).join(arabic ? '، ' : ' · ');
+      return arabic && joined ? rightToLeft(joined) : joined;
+    },
   };
 }

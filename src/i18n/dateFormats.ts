@@ -15,6 +15,8 @@ export interface DateFormats {
   weekday: (day: Day) => string;
   month: (day: Day) => string;
   range: (range: DayRange) => string;
+  time: (date: string) => string;
+  /** Exactly midnight stands for a date without a time, and is left out. */
   dateTime: (date: string) => string;
   /** Without the year, where that is the present one. */
   briefDateTime: (date: string) => string;
@@ -25,8 +27,9 @@ export function dateFormatsFor(language: Language, thisYear: string): DateFormat
   const write = (day: Day, pattern: string): string =>
     localDigits(format(toCalendarDate(day), pattern, { locale: LOCALES[language] }), language);
   const day = (value: Day): string => write(value, 'd MMM yyyy');
+  const time = (date: string): string => localDigits(date.slice(11, 16), language);
   const withTime = (date: string, pattern: string): string =>
-    `${write(date, pattern)}${COMMAS[language]} ${localDigits(date.slice(11, 16), language)}`;
+    write(date, pattern) + (date.includes('T00:00:00') ? '' : `${COMMAS[language]} ${time(date)}`);
 
   function range({ from, to }: DayRange): string {
     if (from === to) return day(to);
@@ -38,6 +41,7 @@ export function dateFormatsFor(language: Language, thisYear: string): DateFormat
   return {
     day,
     range,
+    time,
     spokenDay: (value) => write(value, 'd MMMM yyyy'),
     dayOfMonth: (value) => write(value, 'd'),
     weekday: (value) => write(value, 'EEEEE'),

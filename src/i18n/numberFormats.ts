@@ -1,6 +1,6 @@
 import { magnitude, parseExact, toHundredths } from '../../domain/money';
 import { leftToRight, ownDirection, rightToLeft } from './bidi';
-import { localDigits } from './digits';
+import { groupedDigits } from './digits';
 import type { Language } from './languages';
 
 /** Stands for a value that is unknown or withheld, where 0 would be a false figure. */
@@ -8,16 +8,13 @@ export const UNKNOWN = '—';
 
 const MINUS = '−';
 const NO_BREAK = '\u00a0';
-// Arabic's own thousands mark looks like its decimal mark and its zero, so a space stands between groups.
-const MARKS = {
-  en: { group: ',', point: '.', percent: '%' },
-  ar: { group: NO_BREAK, point: '٫', percent: '٪' },
-};
 
 export interface NumberFormats {
   money: (amount: number) => string;
-  /** An amount as it is taken off a total: 50 reads −50.00. */
+  /** An amount with its sign turned, as when it is taken off a total: 50 reads −50.00. */
   deduction: (amount: number) => string;
+  /** A unit price or cost, with 2 to 4 decimals. */
+  price: (amount: number) => string;
   /** A count or quantity, with as many decimals as it needs. */
   quantity: (value: number) => string;
   percent: (rate: number) => string;
@@ -34,35 +31,33 @@ function currencySymbol(language: Language, currency: string): string {
 
 export function numberFormatsFor(language: Language, currency: string): NumberFormats {
   const arabic = language === 'ar';
-  const marks = MARKS[language];
   const symbol = currencySymbol(language, currency);
 
-  function digits(whole: string, fraction: string | undefined): string {
-    const grouped = whole.replace(/\B(?=(\d{3})+$)/g, marks.group);
-    return localDigits(fraction ? `${grouped}${marks.point}${fraction}` : grouped, language);
-  }
-
-  function money(amount: number, flip: boolean): string {
-    // Through exact decimals, so a unit price of 1.005 shows as 1.01.
-    const hundredths = toHundredths(parseExact(String(amount)) ?? 0n);
-    const text = String(magnitude(hundredths)).padStart(3, '0');
-    const figure = digits(text.slice(0, -2), text.slice(-2));
-    const sign = (flip ? hundredths > 0n : hundredths < 0n) ? MINUS : '';
+  /** `units` are hundredths or ten-thousandths, as `places` says. Zeros past the second decimal are dropped. */
+  function amountOf(units: bigint, places: number): string {
+    const text = String(magnitude(units)).padStart(places + 1, '0');
+    const fraction = text.slice(-places).replace(/0+$/, '').padEnd(2, '0');
+    const figure = groupedDigits(`${text.slice(0, -places)}.${fraction}`, language);
+    const sign = units < 0n ? MINUS : '';
     if (arabic) return rightToLeft(`${leftToRight(sign + figure)}${NO_BREAK}${ownDirection(symbol)}`);
     return `${sign}${symbol}${/[A-Za-z]$/.test(symbol) ? NO_BREAK : ''}${figure}`;
   }
 
+  // Through exact decimals, so 1.005 shows as 1.01.
+  const exact = (amount: number): bigint => parseExact(String(amount)) ?? 0n;
+  const price = (amount: number): string => amountOf(exact(amount), 4);
+
   function quantity(value: number): string {
-    const [whole = '', fraction] = String(Math.abs(value)).split('.');
-    const text = `${value < 0 ? MINUS : ''}${digits(whole, fraction)}`;
+    const text = `${value < 0 ? MINUS : ''}${groupedDigits(String(Math.abs(value)), language)}`;
     return arabic ? leftToRight(text) : text;
   }
 
   return {
-    money: (amount) => money(amount, false),
-    deduction: (amount) => money(amount, true),
+    money: (amount) => amountOf(toHundredths(exact(amount)), 2),
+    deduction: (amount) => amountOf(-toHundredths(exact(amount)), 2),
+    price,
     quantity,
-    percent: (rate) => `${quantity(rate)}${marks.percent}`,
-    times: (qty, unitPrice) => `${quantity(qty)} × ${money(unitPrice, false)}`,
+    percent: (rate) => `${quantity(rate)}${arabic ? '٪' : '%'}`,
+    times: (qty, unitPrice) => `${quantity(qty)} × ${price(unitPrice)}`,
   };
 }

@@ -1,7 +1,7 @@
 import { I18n, useMakePlural as pluralRule } from 'i18n-js';
 import { ar as arabicPlurals } from 'make-plural';
 import { ar } from './ar';
-import { localDigits } from './digits';
+import { groupedDigits } from './digits';
 import { en } from './en';
 import type { Language } from './languages';
 
@@ -16,7 +16,7 @@ i18n.pluralization.register('ar', pluralRule({ pluralizer: arabicPlurals }));
 
 function translatorFor(locale: Language): Translate {
   return (key, values) =>
-    i18n.t(key, { ...values, locale, number: localDigits(String(values?.count), locale) });
+    i18n.t(key, { ...values, locale, number: groupedDigits(String(values?.count), locale) });
 }
 
 export const TRANSLATORS: Record<Language, Translate> = { en: translatorFor('en'), ar: translatorFor('ar') };

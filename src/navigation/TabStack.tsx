@@ -11,7 +11,7 @@ export function TabStack({ home }: { home: ComponentType }): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={home} />
-      <Stack.Screen name="InvoiceDetail" component={InvoiceDetail} />
+      <Stack.Screen name="InvoiceDetail" component={InvoiceDetail} getId={({ params }) => params.id} />
       <Stack.Screen name="ExpenseDetail" component={ExpenseDetail} />
     </Stack.Navigator>
   );

@@ -1,22 +1,19 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { CashList as CashListName } from '../../domain/permissions';
-import { useIsFiltered } from '../hooks/useCashLists';
-import { useTranslate } from '../hooks/useLocale';
-import type { PagedList } from '../hooks/usePagedList';
-import { useRefresh } from '../hooks/useRefresh';
-import { EmptyState } from '../components/feedback/EmptyState';
+import type { ListTotals } from '../../domain/records';
 import { CashFilterBar } from '../components/filters/CashFilterBar';
 import { Screen } from '../components/layout/Screen';
+import { EmptyList } from '../components/records/EmptyList';
+import { ListTotalsCard } from '../components/records/ListTotalsCard';
 import { RecordList } from '../components/records/RecordList';
-
-const EMPTY = {
-  payments: { icon: 'credit-card-outline', title: 'noPayments' },
-  expenses: { icon: 'wallet-outline', title: 'noExpenses' },
-} as const;
+import { useIsFiltered } from '../hooks/useCashLists';
+import { useTranslate } from '../hooks/useLocale';
+import { useRefresh } from '../hooks/useRefresh';
+import type { SummedList } from '../hooks/useSummedList';
 
 interface CashListProps<Item> {
   name: CashListName;
-  list: PagedList<Item>;
+  list: SummedList<Item, ListTotals>;
   Row: ComponentType<{ item: Item }>;
 }
 
@@ -28,15 +25,22 @@ export function CashList<Item extends { id: string }>({
 }: CashListProps<Item>): ReactElement {
   const t = useTranslate();
   const refresh = useRefresh(list.reload);
-  const hint = useIsFiltered(name) ? 'filteredHint' : 'emptyHint';
+  const filtered = useIsFiltered(name);
   return (
-    <Screen title={t(name)} refresh={refresh} showsData={list.data !== undefined}>
+    <Screen title={t(name)} refresh={refresh} notice={list.notice}>
       <RecordList
         list={list}
         Row={Row}
         refresh={refresh}
-        header={list.gap !== 'denied' && <CashFilterBar list={name} />}
-        empty={<EmptyState icon={EMPTY[name].icon} title={t(EMPTY[name].title)} hint={t(hint)} />}
+        header={
+          list.gap !== 'denied' && (
+            <>
+              <CashFilterBar list={name} />
+              <ListTotalsCard name={name} list={list} />
+            </>
+          )
+        }
+        empty={<EmptyList name={name} filtered={filtered} />}
       />
     </Screen>
   );

@@ -17,12 +17,7 @@ export function ExpenseDetail({
   const expense = useExpense(route.params.id);
   const refresh = useRefresh(expense.reload);
   return (
-    <Screen
-      title={t('expense')}
-      onBack={navigation.goBack}
-      refresh={refresh}
-      showsData={expense.data !== undefined}
-    >
+    <Screen title={t('expense')} onBack={navigation.goBack} refresh={refresh} notice={expense.notice}>
       <ScrollPage refresh={refresh}>
         <GapNotice of={expense} skeletonRows={2} />
         {expense.data && <ExpenseFacts expense={expense.data} />}

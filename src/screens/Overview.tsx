@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../components/feedback/EmptyState';
 import { Screen } from '../components/layout/Screen';
 import { PeriodTotals } from '../components/overview/PeriodTotals';
+import { RecentHeading } from '../components/overview/RecentHeading';
+import { EmptyList } from '../components/records/EmptyList';
 import { InvoiceRow } from '../components/records/InvoiceRow';
 import { RecordList } from '../components/records/RecordList';
 import { useTranslate } from '../hooks/useLocale';
@@ -10,17 +11,21 @@ import { useRefresh } from '../hooks/useRefresh';
 
 export function Overview(): ReactElement {
   const t = useTranslate();
-  const { summary, recent } = useOverview();
+  const { summary, recent, asOf, notice } = useOverview();
   const refresh = useRefresh(summary.reload);
   return (
-    <Screen title={t('overview')} refresh={refresh} showsData={Boolean(summary.data ?? recent.data)}>
+    <Screen title={t('overview')} refresh={refresh} notice={notice}>
       <RecordList
         list={recent}
         Row={InvoiceRow}
         refresh={refresh}
-        header={<PeriodTotals summary={summary} />}
-        title={recent.data || recent.gap ? t('recentInvoices') : undefined}
-        empty={<EmptyState icon="receipt-text-outline" title={t('noInvoices')} hint={t('emptyHint')} />}
+        header={
+          <>
+            <PeriodTotals summary={summary} />
+            {(recent.data || recent.gap) && <RecentHeading asOf={asOf} />}
+          </>
+        }
+        empty={<EmptyList name="invoices" />}
       />
     </Screen>
   );

@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { PRESETS } from '../../domain/period';
 import { Banner } from '../components/feedback/Banner';
 import { Screen } from '../components/layout/Screen';
@@ -15,10 +17,12 @@ import { chooseLanguage, usePreferences } from '../state/preferences';
 export function Settings(): ReactElement {
   const t = useTranslate();
   const { language, defaultPeriod, saveFailed } = usePreferences();
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   return (
     <Screen title={t('settings')}>
       {saveFailed && <Banner flush message={t('saveFailed')} />}
-      <ScrollPage>
+      <ScrollPage ref={page}>
         <AccountCard />
         <AppearanceChoice />
         <ChoiceGroup

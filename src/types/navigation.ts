@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 /** Routes carry ids, not records, so that dropping the cache drops every figure. */
 export type StackParamList = {
-  Home: undefined;
+  /** A new `openedAt` shows the list from its top. */
+  Home: { openedAt: number } | undefined;
   InvoiceDetail: { id: string; number: string };
   ExpenseDetail: { id: string };
 };

@@ -22,6 +22,15 @@ test.each([
   expect(visible(numberFormatsFor(language, currency).money(amount))).toBe(text);
 });
 
+test.each([
+  [0.0045, '$0.0045'],
+  [1.005, '$1.005'],
+  [1250, '$1,250.00'],
+  [12.5, '$12.50'],
+])('a unit price of %d reads %s', (amount, text) =>
+  expect(numberFormatsFor('en', 'USD').price(amount)).toBe(text),
+);
+
 test('any amount shows the same digits in both languages', () => {
   const formats = ['en', 'ar'].map((language) => numberFormatsFor(language, 'USD'));
   holds(

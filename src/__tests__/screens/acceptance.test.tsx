@@ -28,7 +28,7 @@ test('acceptance 4: partial invoice detail', async () => {
   await app.startAs();
   await app.openRow('INV-1042');
   expect(app.textsOf('invoice-heading')).toEqual([
-    'Layla Haddad|Partial|15 Apr 2026, 10:20 · Cashier: Sami|Remaining|$60.00',
+    'Layla Haddad|Partial|15 Apr 2026, 10:20 · Cashier: Sami|Total|$100.00|Remaining|$60.00',
   ]);
 });
 

@@ -14,11 +14,11 @@ test('an invoice shows its items, returns, totals and payments, with the tabs st
   await openInvoice('owner', 'INV-1038');
   expect(app.textOf(app.page())).toBe(
     [
-      'Nour Bakery|Partial|Return|4 Feb 2026, 16:30 · Cashier: Sami|Remaining|$112.75',
+      'Nour Bakery|Partial|Return|4 Feb 2026, 16:30 · Cashier: Sami|Total|$412.75|Remaining|$112.75',
       'Items|Flour 25 kg|$319.00|10 × $30.00 · Discount $10.00 · Tax 10% $29.00|Unit cost $22.40',
       'Olive oil|$93.75|7.5 × $12.50 · Tax 0% $0.00|Unit cost —',
       'Returns|Flour 25 kg|$50.00|Quantity 1 · 4 Feb, 16:30',
-      'Totals|Subtotal|$383.75|Tax|$29.00|Grand total|$412.75|Returned|−$50.00|Paid|−$250.00|Remaining|$112.75',
+      'Totals|Subtotal|$383.75|Tax|$29.00|Grand total|$412.75|Returned|−$50.00|Paid|$250.00|Remaining|$112.75',
       'Payments|Cash|$250.00|4 Feb, 16:30 · Sami',
     ].join('|'),
   );
@@ -29,7 +29,7 @@ test('an invoice shows its items, returns, totals and payments, with the tabs st
 
 test('money owed to the customer is shown, also to one who may not see the payments', async () => {
   await openInvoice('clerk', 'INV-owed');
-  expect(app.textsOf('headline')).toEqual(['Remaining|$0.00', 'Owed to customer|$20.00']);
+  expect(app.textsOf('headline')).toEqual(['Owed to customer|$20.00']);
   expect(screen.getByText(NO_PERMISSION)).toBeVisible();
 });
 
@@ -37,7 +37,9 @@ test('the header and balance are drawn from the row before the reply comes', asy
   await app.startAs();
   server.delayNext('invoice', 5000);
   await app.openRow('INV-1042');
-  expect(app.textOf(app.page())).toBe('Layla Haddad|Partial|15 Apr 2026, 10:20|Remaining|$60.00');
+  expect(app.textOf(app.page())).toBe(
+    'Layla Haddad|Partial|15 Apr 2026, 10:20|Total|$100.00|Remaining|$60.00',
+  );
 });
 
 test('a second visit shows the newer of the row and the last reply, then asks again', async () => {
@@ -48,7 +50,9 @@ test('a second visit shows the newer of the row and the last reply, then asks ag
   await app.pullToRefresh();
   server.delayNext('invoice', 5000);
   await app.openRow('INV-1042');
-  expect(app.textOf(app.page())).toBe('Layla Haddad|Unpaid|15 Apr 2026, 10:20|Remaining|$100.00');
+  expect(app.textOf(app.page())).toBe(
+    'Layla Haddad|Unpaid|15 Apr 2026, 10:20|Total|$100.00|Remaining|$100.00',
+  );
   await app.wait(5000);
   expect(screen.getByText('No payments on this invoice')).toBeVisible();
 });

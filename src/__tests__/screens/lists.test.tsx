@@ -136,7 +136,7 @@ test('payments filter by issuer, show a refund as negative, and open their invoi
   await app.pick('Issuer', 'Rana');
   expect(app.rows()).toEqual(['Card|$180.00|INV-1044 · 2 Apr, 09:00 · Rana']);
   await app.pickRange(2, '1 February', '28 February');
-  expect(screen.getByText('No payments in this period')).toBeVisible();
+  expect(screen.getByText('No payments match these filters')).toBeVisible();
   await app.tap('Clear filters');
   await app.openRow('Refund · Cash|−$20.00');
   expect(screen.getByRole('heading', { name: '750-67-8428' })).toBeVisible();

@@ -13,7 +13,7 @@ const TEXT = [
   // Android paints selected text's highlight solid.
   ['onSurface', 'primaryContainer'],
   ['onErrorContainer', 'errorContainer'],
-  ['onNotice', 'notice'],
+  ...on(['onNotice'], ['notice', 'surfaceVariant']),
   ['onPaid', 'paid'],
   ['onPartial', 'partial'],
   ['onUnpaid', 'unpaid'],
@@ -21,7 +21,11 @@ const TEXT = [
 ];
 
 /** Icons, controls' outlines and focus rings. */
-const SHAPES = [...on(['outline'], SURFACES), ['primary', 'primaryContainer']];
+const SHAPES = [
+  ...on(['outline'], SURFACES),
+  ['primary', 'primaryContainer'],
+  ...on(['outline', 'onSurfaceVariant'], ['notice']),
+];
 
 const DECORATION = ['outlineVariant', 'scrim'];
 

@@ -116,7 +116,7 @@ export function textOf(element) {
     typeof node === 'string' ? [node] : node.props['aria-hidden'] ? [] : node.children.flatMap(pieces);
   return pieces(element)
     .join('|')
-    .replace(/[\u2066-\u2069]/g, '')
+    .replace(/[\u2060\u2066-\u2069]/g, '')
     .replace(/\u00a0/g, ' ');
 }
 

@@ -17,6 +17,7 @@ const LOOKS = {
   filled: { text: 'onPrimary', fill: 'primary', pressedFill: 'primaryPressed' },
   outlined: { text: 'primary', outlined: true },
   danger: { text: 'error', outlined: true },
+  notice: { text: 'onNotice', outlined: true },
   plain: { text: 'primary' },
 } satisfies Record<string, Look>;
 

@@ -10,9 +10,9 @@ interface GapNoticeProps {
   skeletonRows?: number;
 }
 
-/** Says why something from the server is absent or out of date. Nothing, when all is well. */
+/** Says why something from the server is absent. Where it is only old, the notice under the header says so. */
 export function GapNotice({
-  of: { gap, data, reload },
+  of: { gap, data, reload, retrying },
   skeletonRows = 5,
 }: GapNoticeProps): ReactElement | null {
   const t = useTranslate();
@@ -22,7 +22,7 @@ export function GapNotice({
     case 'loading':
       return <RowSkeletons count={skeletonRows} />;
     case 'failed':
-      return <RetryRow onRetry={reload} stale={data !== undefined} />;
+      return data === undefined ? <RetryRow onRetry={reload} retrying={retrying} /> : null;
     case 'offline':
       return (
         <EmptyState icon="cloud-off-outline" title={t('waitingForConnection')} hint={t('loadsWhenOnline')} />

@@ -43,6 +43,21 @@ export function Bar({ width, height = 16 }: { width: DimensionValue; height?: nu
   return <View style={[styles.bar, { width, height, backgroundColor: colors.surfaceVariant }]} />;
 }
 
+export function CardSkeleton({ lines }: { lines: number }): ReactElement {
+  return (
+    <Skeleton>
+      <Card>
+        {Array.from({ length: lines }, (_, index) => (
+          <View key={index} style={styles.line}>
+            <Bar width="35%" height={index === 0 ? 22 : 14} />
+            <Bar width="25%" height={index === 0 ? 22 : 14} />
+          </View>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
 export function RowSkeletons({ count }: { count: number }): ReactElement {
   return (
     <Skeleton>

@@ -4,23 +4,26 @@ import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { usePeriod, useWeekStart } from '../../hooks/usePeriod';
 import { choosePeriod, type PeriodChoice, useFilters } from '../../state/filters';
 import type { Choice } from '../basics/RadioRow';
+import { SplitLine } from '../basics/SplitLine';
 import { CustomPeriodDialog } from './CustomPeriodDialog';
 import { OptionList } from './OptionList';
+import { PeriodArrows } from './PeriodArrows';
 import { PickerPill } from './PickerPill';
 
 type Option = Preset | 'custom' | 'allDates';
 
+/** What the period just before a current one is called. */
+const BEFORE = { today: 'yesterday', week: 'lastWeek', month: 'lastMonth', year: 'lastYear' } as const;
+
 interface PeriodPickerProps {
   /** Offers "All dates", which belongs to one list and leaves the shared period as it is. */
   allDates?: { chosen: boolean; onChange: (chosen: boolean) => void };
-  /** For a screen that writes the period's dates beside the pill. */
-  datesShownBeside?: boolean;
 }
 
-export function PeriodPicker({ allDates, datesShownBeside }: PeriodPickerProps): ReactElement {
+export function PeriodPicker({ allDates }: PeriodPickerProps): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
-  const { choice, range } = usePeriod();
+  const { choice, range, next } = usePeriod();
   const today = useFilters((filters) => filters.today);
   const weekStartsOn = useWeekStart();
   const [customizing, setCustomizing] = useState(false);
@@ -52,21 +55,24 @@ export function PeriodPicker({ allDates, datesShownBeside }: PeriodPickerProps):
 
   return (
     <>
-      <PickerPill
-        name={t('period')}
-        icon="calendar-outline"
-        chosen={value === 'custom' && !datesShownBeside ? formats.range(range) : t(value)}
-      >
-        {(close) => (
-          <OptionList
-            title={t('period')}
-            options={options()}
-            value={value}
-            onChoose={choose}
-            onClose={close}
-          />
-        )}
-      </PickerPill>
+      <SplitLine style={value !== 'allDates' && { width: '100%' }}>
+        <PickerPill
+          name={t('period')}
+          icon="calendar-outline"
+          chosen={t(value === 'custom' && typeof next === 'string' ? BEFORE[next] : value)}
+        >
+          {(close) => (
+            <OptionList
+              title={t('period')}
+              options={options()}
+              value={value}
+              onChoose={choose}
+              onClose={close}
+            />
+          )}
+        </PickerPill>
+        {value !== 'allDates' && <PeriodArrows />}
+      </SplitLine>
       {customizing && (
         <CustomPeriodDialog initial={range} onApply={apply} onDismiss={() => setCustomizing(false)} />
       )}

@@ -20,24 +20,30 @@ interface InvoiceHeadingProps {
 export function InvoiceHeading({ invoice, numbered }: InvoiceHeadingProps): ReactElement {
   const t = useTranslate();
   const { name, code, line, money, dateTime } = useFormats();
-  const cashier = invoice.issuerName ? [t('cashier', { name: name(invoice.issuerName) })] : [];
+  const cashier = name(invoice.issuerName ?? '');
+  const owedBack = invoice.overpaid > 0;
   return (
-    <Card testID="invoice-heading" style={{ marginBottom: SPACE.sm }}>
+    <Card testID="invoice-heading">
       <SplitLine style={{ marginBottom: SPACE.xs }}>
         <AppText variant={useCramped() ? 'strong' : 'title'}>
-          {invoice.customerName === null ? t('walkIn') : name(invoice.customerName)}
+          {name(invoice.customerName ?? '') || t('walkIn')}
         </AppText>
         <StatusChips invoice={invoice} />
       </SplitLine>
       {numbered && <AppText variant="label">{code(invoice.number)}</AppText>}
       <AppText variant="detail" color="onSurfaceVariant">
-        {line(dateTime(invoice.date), ...cashier)}
+        {line(dateTime(invoice.date), cashier && t('cashier', { name: cashier }))}
       </AppText>
       <CardDivider />
-      <AmountLine look="headline" label={t('remaining')} amount={money(invoice.remaining)} />
-      {invoice.overpaid ? (
+      <AmountLine label={t('total')} amount={money(invoice.total)} />
+      <AmountLine
+        look={owedBack ? 'plain' : 'headline'}
+        label={t('remaining')}
+        amount={money(invoice.remaining)}
+      />
+      {owedBack && (
         <AmountLine look="headline" label={t('owedToCustomer')} amount={money(invoice.overpaid)} />
-      ) : null}
+      )}
     </Card>
   );
 }

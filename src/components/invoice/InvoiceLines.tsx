@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Invoice, InvoiceItem, Payment, ReturnLine } from '../../../domain/records';
+import {
+  type Invoice,
+  type InvoiceItem,
+  isCreditNote,
+  type Payment,
+  type ReturnLine,
+} from '../../../domain/records';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { UNKNOWN } from '../../i18n/numberFormats';
@@ -24,19 +30,24 @@ function Entry({ detail, ...line }: { label: string; amount: string; detail: str
 
 export function ItemLine({ item }: { item: InvoiceItem }): ReactElement {
   const t = useTranslate();
-  const { name, line, money, percent, times } = useFormats();
+  const { name, line, money, percent, price, times } = useFormats();
   const seesCosts = usePermission('view_costs');
   const discount = item.discount === 0 ? [] : [t('discountAmount', { amount: money(item.discount) })];
-  const tax = t('taxAtRate', { rate: percent(item.taxRate), amount: money(item.taxAmount) });
+  // A tax with no rate is one whose rate the back office did not state.
+  const rateKnown = item.taxRate !== 0 || item.taxAmount === 0;
+  const tax = t(rateKnown ? 'taxAtRate' : 'taxAmount', {
+    rate: percent(item.taxRate),
+    amount: money(item.taxAmount),
+  });
   return (
     <>
-      <AmountLine look="entry" label={name(item.name)} amount={money(item.lineTotal)} />
+      <AmountLine look="entry" label={name(item.name) || t('item')} amount={money(item.lineTotal)} />
       <Figure variant="detail" color="onSurfaceVariant">
         {line(times(item.qty, item.unitPrice), ...discount, tax)}
       </Figure>
       {seesCosts && (
         <Figure variant="detail" color="onSurfaceVariant">
-          {t('unitCost', { amount: item.unitCost === null ? UNKNOWN : money(item.unitCost) })}
+          {t('unitCost', { amount: item.unitCost === null ? UNKNOWN : price(item.unitCost) })}
         </Figure>
       )}
     </>
@@ -47,7 +58,9 @@ export function ReturnedLine({ returned }: { returned: ReturnLine }): ReactEleme
   const t = useTranslate();
   const { name, line, money, quantity, briefDateTime } = useFormats();
   const detail = line(t('quantity', { qty: quantity(returned.qty) }), briefDateTime(returned.date));
-  return <Entry label={name(returned.itemName)} amount={money(returned.amount)} detail={detail} />;
+  return (
+    <Entry label={name(returned.itemName) || t('item')} amount={money(returned.amount)} detail={detail} />
+  );
 }
 
 export function PaymentLine({ payment }: { payment: Payment }): ReactElement {
@@ -62,10 +75,17 @@ export function TotalLines({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <>
       <AmountLine label={t('subtotal')} amount={money(invoice.subtotal)} />
-      <AmountLine label={t('tax')} amount={money(invoice.taxTotal)} />
+      <AmountLine label={t(invoice.taxIncluded ? 'taxIncluded' : 'tax')} amount={money(invoice.taxTotal)} />
+      {invoice.adjustment !== 0 && <AmountLine label={t('adjustment')} amount={money(invoice.adjustment)} />}
       <AmountLine look="strong" label={t('grandTotal')} amount={money(invoice.total)} />
-      <AmountLine label={t('returnedTotal')} amount={deduction(invoice.returnedTotal)} />
-      <AmountLine label={t('paidTotal')} amount={deduction(invoice.paid)} />
+      {!isCreditNote(invoice) && (
+        <AmountLine label={t('returnedTotal')} amount={deduction(invoice.returnedTotal)} />
+      )}
+      {invoice.paid < 0 ? (
+        <AmountLine label={t('refundedTotal')} amount={deduction(invoice.paid)} />
+      ) : (
+        <AmountLine label={t('paidTotal')} amount={money(invoice.paid)} />
+      )}
       <CardDivider />
       <AmountLine look="strong" label={t('remaining')} amount={money(invoice.remaining)} />
       {invoice.overpaid > 0 && (

@@ -1,8 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import type { Refresh } from '../../hooks/useRefresh';
 import { useScrollProps } from './useScrollProps';
 
-export function ScrollPage({ refresh, children }: { refresh?: Refresh; children: ReactNode }): ReactElement {
-  return <ScrollView {...useScrollProps(refresh)}>{children}</ScrollView>;
+interface ScrollPageProps {
+  ref?: Ref<ScrollView>;
+  refresh?: Refresh;
+  children: ReactNode;
+}
+
+export function ScrollPage({ refresh, ...page }: ScrollPageProps): ReactElement {
+  return <ScrollView {...useScrollProps(refresh)} {...page} />;
 }

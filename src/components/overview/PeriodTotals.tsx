@@ -1,29 +1,24 @@
 import type { ReactElement } from 'react';
 import type { Summary } from '../../../domain/records';
 import type { Remote } from '../../hooks/remote';
-import { useFormats } from '../../hooks/useLocale';
-import { usePeriod } from '../../hooks/usePeriod';
-import { AppText } from '../basics/AppText';
-import { SplitLine } from '../basics/SplitLine';
+import { usePermission } from '../../hooks/usePermission';
 import { GapNotice } from '../feedback/GapNotice';
+import { CardSkeleton } from '../feedback/Skeleton';
 import { PeriodPicker } from '../filters/PeriodPicker';
+import { ReturnsAndDebts } from './ReturnsAndDebts';
 import { Tiles } from './Tiles';
 
-/** The period, the dates that it covers, and its four figures. */
+/** The period and its figures. */
 export function PeriodTotals({ summary }: { summary: Remote<Summary> }): ReactElement {
-  const formats = useFormats();
-  const { range } = usePeriod();
+  const seesInvoices = usePermission('view_invoices');
   const loading = summary.gap === 'loading';
   return (
     <>
-      <SplitLine>
-        <PeriodPicker datesShownBeside />
-        <AppText variant="detail" color="onSurfaceVariant">
-          {formats.range(range)}
-        </AppText>
-      </SplitLine>
+      <PeriodPicker />
       {!loading && <GapNotice of={summary} />}
       {(loading || summary.data) && <Tiles summary={summary.data} />}
+      {loading && seesInvoices && <CardSkeleton lines={5} />}
+      {summary.data && <ReturnsAndDebts summary={summary.data} />}
     </>
   );
 }

@@ -27,7 +27,7 @@ const LARGEST_PAIRED_TEXT_SCALE = 1.3;
 export function Tiles({ summary }: { summary: Summary | undefined }): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
-  const openList = useOpenList();
+  const open = useOpenList();
   const { width } = useWindowDimensions();
   const scale = useTextScale();
 
@@ -47,7 +47,7 @@ export function Tiles({ summary }: { summary: Summary | undefined }): ReactEleme
         const name = `${t(field)}: ${figure === null ? t('locked') : (figure ?? t('loading'))}`;
         return (
           <View key={field} style={{ flexGrow: 1, flexBasis: paired ? '40%' : '100%' }}>
-            <Card aria-label={name} onPress={() => openList(list)} style={paired && styles.level}>
+            <Card aria-label={name} onPress={() => open.behindTile(list)} style={paired && styles.level}>
               <View style={[styles.line, styles.top]}>
                 <Icon name={icon} size={16} />
                 <AppText variant="detail" color="onSurfaceVariant" maxSize={maxSize} style={styles.label}>

@@ -15,7 +15,7 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
   return (
     <>
       <Card>
-        <AppText variant="title">{name(expense.type)}</AppText>
+        <AppText variant="title">{name(expense.type) || t('expense')}</AppText>
         <CardDivider />
         <AmountLine look="headline" label={t('amount')} amount={money(expense.amount)} />
         <AmountLine label={t('tax')} amount={money(expense.tax)} />
@@ -26,8 +26,8 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
       <SectionTitle>{t('details')}</SectionTitle>
       <Card>
         <Fact label={t('date')} value={dateTime(expense.date)} />
-        <Fact label={t('method')} value={name(expense.method)} />
-        <Fact label={t('issuer')} value={name(expense.issuerName)} />
+        <Fact label={t('method')} value={name(expense.method) || UNKNOWN} />
+        <Fact label={t('issuer')} value={name(expense.issuerName) || UNKNOWN} />
         <Fact label={t('reference')} value={code(expense.reference ?? UNKNOWN)} />
         <Fact label={t('note')} value={name(expense.note ?? UNKNOWN)} />
       </Card>

@@ -9,13 +9,19 @@ export const InvoiceRow = memo(function InvoiceRow({ item }: { item: InvoiceSumm
   const t = useTranslate();
   const { name, code, line, money, briefDateTime } = useFormats();
   const open = useOpenRecord();
+
+  function debt(): string | undefined {
+    if (item.overpaid > 0) return t('amountOwedToCustomer', { amount: money(item.overpaid) });
+    return item.remaining > 0 ? t('amountOwed', { amount: money(item.remaining) }) : undefined;
+  }
+
   return (
     <RecordRow
-      title={item.customerName === null ? t('walkIn') : name(item.customerName)}
+      title={name(item.customerName ?? '') || t('walkIn')}
       amount={money(item.total)}
       detail={line(code(item.number), briefDateTime(item.date))}
       chips={<StatusChips invoice={item} />}
-      debt={item.status === 'paid' ? undefined : t('amountOwed', { amount: money(item.remaining) })}
+      debt={debt()}
       onPress={() => open.invoice(item.id, item.number)}
     />
   );

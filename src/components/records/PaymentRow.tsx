@@ -8,7 +8,7 @@ import { RecordRow } from './RecordRow';
 export function usePaymentTitle({ method, amount }: Payment): string {
   const t = useTranslate();
   const { name, line } = useFormats();
-  return amount < 0 ? line(t('refund'), name(method)) : name(method);
+  return amount < 0 ? line(t('refund'), name(method)) : name(method) || t('payment');
 }
 
 export const PaymentRow = memo(function PaymentRow({ item }: { item: Payment }): ReactElement {

@@ -1,3 +1,4 @@
+import { type RouteProp, useRoute, useScrollToTop } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Remote } from '../../hooks/remote';
@@ -5,7 +6,7 @@ import { useNextPage } from '../../hooks/useNextPage';
 import type { Paging } from '../../hooks/usePagedList';
 import { CAN_PULL, type Refresh } from '../../hooks/useRefresh';
 import { SPACE } from '../../styles/layout';
-import { SectionTitle } from '../basics/SectionTitle';
+import type { StackParamList } from '../../types/navigation';
 import { GapNotice } from '../feedback/GapNotice';
 import { RetryRow } from '../feedback/RetryRow';
 import { RowSkeletons } from '../feedback/Skeleton';
@@ -18,20 +19,21 @@ interface RecordListProps<Item> {
   refresh: Refresh;
   /** Scrolls away with the rows, which leaves them room on a small screen with large text. */
   header: ReactNode;
-  title?: string;
   empty: ReactNode;
 }
 
 /** Every list of records, with its loading, empty, no-permission, offline and retry states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
-  const { list, Row, refresh, header, title, empty } = props;
+  const { list, Row, refresh, header, empty } = props;
   const { data, paging } = list;
   const view = useRef<FlatList<Item>>(null);
   const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} />, [Row]);
 
-  // New filters or a refresh start again from the first page, so the reader does too.
+  const openedAt = useRoute<RouteProp<StackParamList, 'Home'>>().params?.openedAt;
+  useScrollToTop(view);
+  // New filters, a tile or a refresh start again from the first page, so the reader does too.
   const restart = useCallback(() => view.current?.scrollToOffset({ offset: 0, animated: false }), []);
-  useEffect(() => void restart(), [restart, paging?.identity]);
+  useEffect(() => void restart(), [restart, paging?.identity, openedAt]);
   const byButton = refresh.refreshing && !CAN_PULL;
   useEffect(() => {
     if (byButton) restart();
@@ -50,8 +52,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       removeClippedSubviews={false}
       ListHeaderComponent={
         <>
-          <View style={[styles.header, !title && styles.untitled]}>{header}</View>
-          {title && <SectionTitle>{title}</SectionTitle>}
+          <View style={styles.header}>{header}</View>
           <GapNotice of={list} />
           {data?.length === 0 && empty}
         </>
@@ -66,4 +67,4 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.md }, untitled: { marginBottom: SPACE.md } });
+const styles = StyleSheet.create({ header: { gap: SPACE.sm, marginBottom: SPACE.sm } });

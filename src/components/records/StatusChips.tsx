@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { InvoiceSummary } from '../../../domain/records';
+import { type InvoiceSummary, isCreditNote } from '../../../domain/records';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslate } from '../../hooks/useLocale';
 import { useTextScale } from '../../hooks/useTextScale';
@@ -9,20 +9,21 @@ import { AppText } from '../basics/AppText';
 import { Glyph } from '../basics/Glyph';
 
 const CHIPS = {
-  paid: { text: 'onPaid', word: 'paid' },
-  partial: { text: 'onPartial', word: 'partial' },
-  unpaid: { text: 'onUnpaid', word: 'unpaid' },
-  returned: { text: 'onReturned', word: 'returnBadge' },
+  paid: { fill: 'paid', text: 'onPaid', word: 'paid' },
+  partial: { fill: 'partial', text: 'onPartial', word: 'partial' },
+  unpaid: { fill: 'unpaid', text: 'onUnpaid', word: 'unpaid' },
+  returned: { fill: 'returned', text: 'onReturned', word: 'returnBadge' },
+  creditNote: { fill: 'returned', text: 'onReturned', word: 'creditNote' },
 } as const;
 
 /** A colour, an icon and a word, so that it reads without the colour. */
 function Chip({ kind }: { kind: keyof typeof CHIPS }): ReactElement {
   const t = useTranslate();
   const { colors } = useAppTheme();
-  const { text, word } = CHIPS[kind];
+  const { fill, text, word } = CHIPS[kind];
   return (
-    <View style={[styles.chip, { backgroundColor: colors[kind] }]}>
-      <Glyph name={kind} size={14 * useTextScale()} color={text} />
+    <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
+      <Glyph name={fill} size={14 * useTextScale()} color={text} />
       <AppText variant="chip" color={text}>
         {t(word)}
       </AppText>
@@ -31,6 +32,7 @@ function Chip({ kind }: { kind: keyof typeof CHIPS }): ReactElement {
 }
 
 export function StatusChips({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+  if (isCreditNote(invoice)) return <Chip kind="creditNote" />;
   return (
     <View style={styles.chips}>
       <Chip kind={invoice.status} />

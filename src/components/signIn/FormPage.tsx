@@ -5,7 +5,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { PAGE_CONTENT, SPACE } from '../../styles/layout';
 import { Banner } from '../feedback/Banner';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { NoticeSlot } from '../feedback/NoticeSlot';
 import { useScrollProps } from '../layout/useScrollProps';
 
 interface FormPageProps {
@@ -39,7 +39,7 @@ export function FormPage({ top, children, error, button }: FormPageProps): React
         bounces={false}
       >
         {!typing && top}
-        <OfflineBanner />
+        <NoticeSlot />
         <View style={styles.fields}>
           {children}
           {error && (
