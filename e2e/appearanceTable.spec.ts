@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../src/i18n/languages';
 import { audit, clippedTexts, findPlantedFaintText } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { enlargeText, illegibleTexts, roomToScroll } from './support/legibility';
@@ -10,31 +11,43 @@ const picture = (page, name) =>
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const [state, reach] of Object.entries(STATES)) {
-  for (const language of ['en', 'ar']) {
-    for (const appearance of ['light', 'dark']) {
-      test(`${state} is legible in ${appearance}, ${language}`, async ({ phone, page }) => {
-        // The system is set against the choice, so nothing can follow it by mistake.
-        await page.emulateMedia({ colorScheme: appearance === 'dark' ? 'light' : 'dark' });
-        await phone.open({ preferences: { appearance, language } });
-        await reach(phone);
-        await picture(page, `${language} ${appearance} ${state}`);
-
-        const { violations, judged, unjudged } = await audit(page);
-        expect(violations).toEqual([]);
-        expect(unjudged).toEqual([]);
-        expect(judged).toBeGreaterThan(0);
-        expect(await findPlantedFaintText(page)).toBe(1);
-      });
+  test(`${state} is legible in both appearances and languages, and with large text`, async ({
+    phone,
+    page,
+  }) => {
+    test.slow();
+    let opened = false;
+    async function show(preferences, look) {
+      await (opened ? phone.reinstall(preferences) : phone.open({ preferences }));
+      opened = true;
+      await reach(phone);
+      await picture(page, `${preferences.language} ${look} ${state}`);
     }
 
-    test(`${state} clips nothing at 320 points and 200% text, ${language}`, async ({ phone, page }) => {
-      await enlargeText(page);
-      await phone.open({ preferences: { language } });
-      await reach(phone);
-      await picture(page, `${language} large ${state}`);
-      expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe('32px');
-      expect([...(await clippedTexts(page)), ...(await illegibleTexts(page, 2))]).toEqual([]);
-      expect(await roomToScroll(page)).toBeGreaterThanOrEqual(0.5);
-    });
-  }
+    for (const language of LANGUAGES) {
+      for (const appearance of ['light', 'dark']) {
+        await test.step(`${appearance}, ${language}`, async () => {
+          // The system is set against the choice, so nothing can follow it by mistake.
+          await page.emulateMedia({ colorScheme: appearance === 'dark' ? 'light' : 'dark' });
+          await show({ appearance, language }, appearance);
+          await expect(page.locator('html')).toHaveCSS('color-scheme', appearance);
+          const { violations, judged, unjudged } = await audit(page);
+          expect(violations).toEqual([]);
+          expect(unjudged).toEqual([]);
+          expect(judged).toBeGreaterThan(0);
+          expect(await findPlantedFaintText(page)).toBe(1);
+        });
+      }
+    }
+
+    await enlargeText(page);
+    for (const language of LANGUAGES) {
+      await test.step(`320 by 568 with 200% text, ${language}`, async () => {
+        await show({ language }, 'large');
+        await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+        expect([...(await clippedTexts(page)), ...(await illegibleTexts(page, 2))]).toEqual([]);
+        expect(await roomToScroll(page)).toBeGreaterThanOrEqual(0.5);
+      });
+    }
+  });
 }

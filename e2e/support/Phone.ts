@@ -33,6 +33,20 @@ export class Phone {
     await this.page.goto(this.address);
   }
 
+  /** Starts again as a new install with these preferences. The page is kept, since its second load is far cheaper. */
+  async reinstall(preferences) {
+    this.language = preferences.language;
+    await this.page.mouse.move(0, 0);
+    await this.page.mouse.up();
+    await this.page.evaluate((saved) => {
+      sessionStorage.clear();
+      localStorage.setItem('preferences', saved);
+    }, JSON.stringify(preferences));
+    await this.page.context().setOffline(false);
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await this.page.goto(this.address);
+  }
+
   /** The screen on top. Visited tabs stay in the page, hidden from assistive technology. */
   get screen() {
     return this.page.getByRole('main');
