@@ -6,8 +6,8 @@ const MIXES = Array.from({ length: 16 }, (_, bits) => ALL.filter((_name, index) 
 
 /** A mark that only this permission may reveal, for each. */
 const MARKS = {
-  view_invoices: /Secret Customer|7777\.01/,
-  view_payments: /Secret Card|Secret Cashier|payment-id/,
+  view_invoices: /Secret Customer|Secret Note|7777\.01|7731\.47|9\.99|7767\.02/,
+  view_payments: /Secret Card|Secret Cashier|payment-id|refund-id|(amount|totalPayments)":35\.55/,
   view_expenses: /Secret Type|Secret Cheque|Secret Buyer|7777\.03/,
   view_costs: /7777\.04/,
 };
@@ -31,6 +31,12 @@ const guarded = storeFile(
           },
         ],
       }),
+      invoice('note', '2026-04-03', '-9.99', {
+        number: 'Secret Note',
+        creditFor: '1042',
+        items: [{ name: 'Goods', qty: -1, unitPrice: 1, lineTotal: -1, unitCost: '7777.04' }],
+        payments: [{ id: 'refund-id', date: '2026-04-03', amount: '-4.45' }],
+      }),
     ],
     expenses: [
       expense('e9', '2026-04-02', '7777.03', {
@@ -53,6 +59,9 @@ test("no mix of permissions and access level reveals a withheld figure or anothe
   paths.push(
     `/summary?${new URLSearchParams(APRIL)}`,
     ...['method', 'type', 'issuer'].map((kind) => `/lookups?kind=${kind}`),
+    ...['payments', 'expenses'].map((list) => `/lookups?kind=method&list=${list}`),
+    ...['invoices', 'invoices?q=secret', 'payments', 'expenses'].map((list) => `/totals/${list}`),
+    '/invoices/note',
   );
 
   for (const accessLevel of MIXES) {
@@ -68,8 +77,21 @@ test("no mix of permissions and access level reveals a withheld figure or anothe
         ALL.filter((name) => may(name) && (name !== 'view_costs' || may('view_invoices'))),
       );
       expect(everything).not.toMatch(/9876543210|1234567890|Second Store|Generator|Sami","kind/);
-      expect(replies[6].body.totalPayments).toBe(may('view_payments') ? 40 : null);
-      expect(replies[1].body.remaining).toBe(may('view_invoices') ? 7737.01 : undefined);
+      const given = (permission, figure) => (may(permission) ? figure : null);
+      expect(replies[6].body).toEqual({
+        period: APRIL,
+        invoiceCount: given('view_invoices', 1),
+        totalInvoiced: given('view_invoices', 7777.01),
+        totalReturned: given('view_invoices', 9.99),
+        netInvoiced: given('view_invoices', 7767.02),
+        owingCount: given('view_invoices', 1),
+        totalOwed: given('view_invoices', 7731.47),
+        totalPayments: given('view_payments', 35.55),
+        totalExpenses: given('view_expenses', 7777.03),
+      });
+      expect(replies[1].body.remaining).toBe(may('view_invoices') ? 7731.47 : undefined);
+      for (const list of ['invoices', 'payments', 'expenses'])
+        expect(replies[paths.indexOf(`/totals/${list}`)].status).toBe(may(`view_${list}`) ? 200 : 403);
       expect(replies[0].headers.get('account-permissions')).toBe(ALL.filter(may).join() || 'none');
     }
   }
@@ -113,6 +135,9 @@ describe('with two stores', () => {
       '/expenses',
       '/expenses/1',
       '/lookups',
+      '/totals/invoices',
+      '/totals/payments',
+      '/totals/expenses',
     ]) {
       const { status, headers } = await api.get(undefined, path);
       expect([status, headers.get('cache-control')]).toEqual([401, 'no-store']);
@@ -133,6 +158,8 @@ describe('with two stores', () => {
     ['/invoices?cursor=nonsense', 'cursor: '],
     [`/invoices?q=${'x'.repeat(201)}`, 'q: '],
     ['/lookups?kind=colour', 'kind: '],
+    ['/lookups?kind=type&list=users', 'list: '],
+    ['/totals/payments?to=2027-01-01', 'together'],
     ['/invoices/%zz', 'not a valid url'],
   ])('request %# is refused with its cause', async (path, cause) => {
     const refusal = { error: 'bad_request', message: expect.stringContaining(cause) };

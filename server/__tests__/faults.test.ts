@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -48,7 +48,7 @@ test('an import killed at any point leaves all of its file or none', async () =>
     [/20000 of/, 0],
     [/20000 of/, 150],
     [/20000 of/, 300],
-    [/wrote/, 0],
+    [/Imported/, 0],
   ]) {
     const importer = shop.start(['import', file]);
     await importer.printed(line);
@@ -149,6 +149,25 @@ describe('a server that cannot start says why in one line', () => {
   test('a port that is no number', () => expectRefusal({ PORT: 'http' }, /PORT must be a number/));
 });
 
+test('a server on a path with no database says what it created, and what to do', async () => {
+  const { printed } = await shop.serve();
+  expect((await printed(/Created an empty database at (\S+)\..*store add/))[1]).toBe(shop.database);
+});
+
+test.each([
+  ['deleted', () => rmSync(shop.database)],
+  ['replaced', (copy) => renameSync(copy, shop.database)],
+  ['written over', (copy) => writeFileSync(shop.database, readFileSync(copy))],
+])('a server whose database is %s stops with one line', async (_, tamper) => {
+  await shop.load(market);
+  const copy = join(shop.folder, 'copy.db');
+  await shop.run(['backup', copy]);
+  const server = await shop.serve();
+  tamper(copy);
+  const { code, stderr } = await server.done;
+  expect([code, ...stderr.trim().split('\n')]).toEqual([1, expect.stringMatching(/was deleted or replaced/)]);
+});
+
 test('the demo serves a year of trade up to today, from a database of its own', async () => {
   const demo = await shop.serve('demo');
   const [, password] = await demo.printed(/password (\S+)/);
@@ -160,6 +179,12 @@ test('the demo serves a year of trade up to today, from a database of its own', 
   expect(new Set(invoices.map(({ status }) => status)).size).toBe(3);
   expect(Date.now() - Date.parse(invoices[0].date)).toBeLessThan(86_400_000);
   expect(utcOffsetMinutes).toBeGreaterThanOrEqual(120);
+  expect(invoices.some(({ total }) => total < 0)).toBe(true);
+  expect(invoices.some(({ total, overpaid }) => total > 0 && overpaid > 0)).toBe(true);
+  const details = await Promise.all(
+    invoices.slice(0, 150).map(({ id }) => api.get(idToken, `/invoices/${id}`)),
+  );
+  expect(details.some(({ body }) => body.adjustment < 0)).toBe(true);
   expect((await api.wholeList(idToken, '/payments', { limit: 100 })).some(({ amount }) => amount < 0)).toBe(
     true,
   );

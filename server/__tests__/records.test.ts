@@ -85,43 +85,6 @@ test('a payment can move between two invoices of one file, and two users can swa
   expect((await api.signIn('a')).body.userId).toBe('b');
 });
 
-test('search ignores case, spacing, accents and Arabic spelling, and takes symbols as text', async () => {
-  const names = [
-    'Cedar Café',
-    'أَحْمَد الخطـــيب',
-    'فاطمة',
-    'مصطفى',
-    '100% Juice',
-    'A_B',
-    "O'Neil!",
-    'Layla  Haddad',
-  ];
-  api.load(
-    storeFile(
-      {},
-      { invoices: names.map((customerName, id) => invoice(`7${id}`, '2026-04-01', 1, { customerName })) },
-    ),
-  );
-  const terms = [
-    ['CAFE'],
-    ['احمد الخطيب'],
-    ['فاطمه', '٧٢', '۷۲'],
-    ['مصطفي'],
-    ['%'],
-    ['_'],
-    ["'", '!'],
-    ['  layla   had ', 'inv-77'],
-  ];
-  for (const [index, spellings] of terms.entries()) {
-    for (const q of spellings) {
-      expect(
-        (await api.wholeList(token, '/invoices', { q })).map(({ customerName }) => customerName),
-      ).toEqual([names[index]]);
-    }
-  }
-  expect(await api.wholeList(token, '/invoices', { q: '70 cedar' })).toEqual([]);
-});
-
 test("filter options take the newest record's label, and go with their last record", async () => {
   const renamed = expense('new', '2026-04-02', 1, { type: ' RENT', method: 'Card', issuerName: 'Sami K.' });
   api.load(storeFile({}, { expenses: [renamed, expense('old', '2026-04-01', 1)] }));

@@ -148,8 +148,40 @@ describe('failed sign-ins', () => {
     expect((await api.signIn('owner', { from: '192.0.2.7, 192.0.2.1' })).status).toBe(429);
   });
 
+  const guessesFrom = (count, address) =>
+    Promise.all(
+      Array.from({ length: count }, (_, index) =>
+        api.signIn('owner', { password: 'no', from: address(index) }),
+      ),
+    );
+
+  test('stop at 100 for one login, from however many addresses', async () => {
+    await guessesFrom(100, (index) => `192.0.2.${index}`);
+    expect((await api.signIn('owner', { from: '198.51.100.1' })).status).toBe(429);
+    expect((await api.signIn('manager', { from: '198.51.100.1' })).status).toBe(200);
+  });
+
+  test.each([
+    ['its ports', (index) => `192.0.2.1:${4000 + index}`, '::ffff:192.0.2.1', '192.0.2.2'],
+    ['its /64', (index) => `[2001:db8:0:1::${index}]:443`, '2001:DB8::1:ffff:0:0:9', '2001:db8:0:2::1'],
+    ['what is no address', (index) => `guess-${index}`, 'another', '192.0.2.2'],
+  ])('count an address as one over %s', async (_, address, same, other) => {
+    await guessesFrom(10, address);
+    const statusFrom = async (from) => (await api.signIn('owner', { from })).status;
+    expect([await statusFrom(same), await statusFrom(other)]).toEqual([429, 200]);
+  });
+
+  test('do not count a right password while access is off', async () => {
+    api.load(storeFile({ mobileAccess: false }));
+    for (let attempt = 0; attempt < 11; attempt++) expect((await api.signIn()).status).toBe(403);
+  });
+
   test('do not count the ones that succeed', async () => {
     await guesses(9, () => 'owner');
     expect([(await api.signIn()).status, (await api.signIn()).status]).toEqual([200, 200]);
   });
+});
+
+test('an email and a TIN sign in with the invisible marks that an Arabic keyboard adds', async () => {
+  expect((await api.signIn('\u200fOwner', { tin: '\u200e1234' })).status).toBe(200);
 });

@@ -54,6 +54,12 @@ export function installation(bin = BIN) {
     start,
     write,
     run: (args, env) => start(args, env).done,
+    /** Runs a command with this text on its standard input. */
+    feed(args, text) {
+      const { child, done } = start(args);
+      child.stdin.on('error', () => {}).end(text);
+      return done;
+    },
     async load(...stores) {
       const result = await start(['import', ...stores.map(write)]).done;
       if (result.code !== 0) throw new Error(result.stderr);
