@@ -32,7 +32,7 @@ const guarded = storeFile(
         ],
       }),
       invoice('note', '2026-04-03', '-9.99', {
-        number: 'Secret Note',
+        customerName: 'Secret Note',
         creditFor: '1042',
         items: [{ name: 'Goods', qty: -1, unitPrice: 1, lineTotal: -1, unitCost: '7777.04' }],
         payments: [{ id: 'refund-id', date: '2026-04-03', amount: '-4.45' }],
