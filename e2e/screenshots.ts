@@ -22,7 +22,6 @@ async function tour(browser, address, preferences, tin) {
   await phone.screen.getByRole('button', { name: phone.t('totalOwed') }).click();
   await shoot('invoices');
   await phone.choose('status', phone.t('partial'));
-  await page.getByRole('checkbox').click();
   await phone.rows.first().click();
   await expect(phone.text('items')).toBeVisible();
   await shoot('detail');
