@@ -10,6 +10,7 @@ import { Invoices } from '../screens/Invoices';
 import { Overview } from '../screens/Overview';
 import { Payments } from '../screens/Payments';
 import { Settings } from '../screens/Settings';
+import { BORDER } from '../styles/layout';
 import type { TabName, TabParamList } from '../types/navigation';
 import { tabOptions } from './tabOptions';
 import { TabStack } from './TabStack';
@@ -28,7 +29,13 @@ const HOMES: [TabName, ComponentType][] = [
 
 export function Tabs(): ReactElement {
   const t = useTranslate();
-  const { navigation } = useAppTheme();
+  const { navigation, colors } = useAppTheme();
+  // The tabs keep to the page's column, and their ground runs from edge to edge.
+  const ground = {
+    backgroundColor: colors.surface,
+    borderTopWidth: BORDER,
+    borderColor: colors.outlineVariant,
+  };
   const { bottom } = useSafeAreaInsets();
   return (
     <NavigationContainer
@@ -39,7 +46,7 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         screenOptions={({ route }) => tabOptions(route.name, t(route.name), bottom)}
         tabBar={(props) => (
-          <View {...LANDMARK}>
+          <View {...LANDMARK} style={ground}>
             <BottomTabBar {...props} />
           </View>
         )}

@@ -34,7 +34,7 @@ export function tabOptions(name: TabName, title: string, bottomInset: number): B
     tabBarAccessibilityLabel: title,
     tabBarButtonTestID: 'tab',
     tabBarLabelPosition: 'below-icon',
-    tabBarStyle: { ...PAGE_COLUMN, height: TAB_BAR_HEIGHT + bottomInset, elevation: 0 },
+    tabBarStyle: { ...PAGE_COLUMN, height: TAB_BAR_HEIGHT + bottomInset, borderTopWidth: 0, elevation: 0 },
     tabBarIconStyle: styles.indicator,
     tabBarIcon: ({ focused }) => <TabIcon name={name} chosen={focused} />,
     tabBarLabel: ({ focused }) => (

@@ -41,7 +41,13 @@ export function Dialog({ title, onDismiss, children, actions, wide }: DialogProp
         overlayAccessibilityLabel={t('close')}
         contentContainerStyle={[styles.surface, look]}
       >
-        <View ref={holdFocus} role="dialog" aria-modal aria-label={title} style={{ maxHeight }}>
+        <View
+          ref={holdFocus}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.rounded, { maxHeight }]}
+        >
           <ScrollView indicatorStyle={dark ? 'white' : 'black'}>
             <PaperDialog.Title aria-level={2} allowFontScaling={false} style={[titleStyle, styles.title]}>
               {title}
@@ -59,6 +65,7 @@ export function Dialog({ title, onDismiss, children, actions, wide }: DialogProp
 
 const styles = StyleSheet.create({
   surface: { alignSelf: 'center', borderWidth: BORDER, borderRadius: RADIUS.dialog },
+  rounded: { borderRadius: RADIUS.dialog, overflow: 'hidden' },
   title: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
   actions: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
   buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },

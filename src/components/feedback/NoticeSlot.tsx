@@ -4,7 +4,9 @@ import { ProgressBar } from 'react-native-paper';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import type { Notice } from '../../hooks/useNotice';
 import { useOnline } from '../../hooks/useOnline';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useCramped } from '../../hooks/useRoom';
+import { SPACE } from '../../styles/layout';
 import { Banner } from './Banner';
 import { RetryButton } from './RetryButton';
 
@@ -15,6 +17,7 @@ export function NoticeSlot({ notice }: { notice?: Notice | null }): ReactElement
   const t = useTranslate();
   const { briefDateTime } = useFormats();
   const online = useOnline();
+  const still = useReducedMotion();
   const stale = t(useCramped() ? 'staleBrief' : 'stale');
   switch (notice?.kind) {
     case undefined:
@@ -47,11 +50,13 @@ export function NoticeSlot({ notice }: { notice?: Notice | null }): ReactElement
       return (
         <View role="status" aria-label={t('updating')} testID="updating" style={styles.updating}>
           <View aria-hidden>
-            <ProgressBar indeterminate />
+            <ProgressBar indeterminate={!still} progress={1} />
           </View>
         </View>
       );
   }
 }
 
-const styles = StyleSheet.create({ updating: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1 } });
+const styles = StyleSheet.create({
+  updating: { position: 'absolute', top: SPACE.xs, start: SPACE.lg, end: SPACE.lg, zIndex: 1 },
+});

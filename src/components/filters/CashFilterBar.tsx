@@ -31,7 +31,7 @@ function LookupOptions({
   const { name } = useFormats();
   const chosen = useFilters((filters) => filters[list][kind]);
   const lookups = useLookups(kind, list);
-  const options = lookups.data?.map(({ id, label }) => ({ value: id, label: name(label) || name(id) })) ?? [];
+  const options = lookups.data?.map(({ id, label }) => ({ value: id, label: name(label) })) ?? [];
   return (
     <OptionList
       title={t(kind)}
@@ -54,11 +54,7 @@ export function CashFilterBar({ list }: { list: CashList }): ReactElement {
     <PillRow>
       <PeriodPicker />
       {KINDS[list].map((kind) => (
-        <PickerPill
-          key={kind}
-          name={t(kind)}
-          chosen={chosen[kind] && (name(chosen[kind].label) || name(chosen[kind].id))}
-        >
+        <PickerPill key={kind} name={t(kind)} chosen={chosen[kind] && name(chosen[kind].label)}>
           {(close) => <LookupOptions list={list} kind={kind} onClose={close} />}
         </PickerPill>
       ))}
