@@ -38,11 +38,13 @@ export class Phone {
     this.language = preferences.language;
     await this.page.mouse.move(0, 0);
     await this.page.mouse.up();
+    await this.page.context().setOffline(false);
+    // The app is left first, or a reply still on its way could store its token again.
+    await this.page.goto(`${this.address}/health`);
     await this.page.evaluate((saved) => {
       sessionStorage.clear();
       localStorage.setItem('preferences', saved);
     }, JSON.stringify(preferences));
-    await this.page.context().setOffline(false);
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     await this.page.goto(this.address);
   }

@@ -19,8 +19,8 @@ export async function audit(page, only = undefined) {
     const clipped = { inset: 0, width: 'auto', height: 'auto', transform: 'none', borderRadius: 0 };
     for (const { style } of ripples) Object.assign(style, clipped);
   });
-  // A visited tab stays laid out behind the one in view, where nobody reads it.
-  await page.locator('[aria-hidden=true]:has(main)').evaluateAll((tabs) => {
+  // A visited tab stays laid out behind the one in view, and every screen behind a dialog, where nobody reads it.
+  await page.locator('[aria-hidden=true]:has(main), #screens[inert]').evaluateAll((tabs) => {
     for (const { style } of tabs) style.display = 'none';
   });
   const options = only ? { runOnly: [CONTRAST] } : { rules: { [CONTRAST]: { enabled: true } } };
