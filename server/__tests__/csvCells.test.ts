@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { divideExact, multiplyExact, parseExact } from '../../domain/money';
 import { CurrencySigns } from '../csv/currencySigns';
 import { readAmount } from '../csv/readAmount';

@@ -1,6 +1,67 @@
-import { Fault } from '../Fault';
-import type { Delivery } from '../importing/Delivery';
+import type { Database } from 'better-sqlite3';
+import type { DeliveredList, Delivery } from '../importing/Delivery';
+import type { ImportOptions } from '../importing/ImportOptions';
+import type { SourceFile } from '../importing/sourceFile';
+import type { StoreClock } from '../StoreClock';
+import { applyColumnOptions, parseColumnOption } from './columnOptions';
+import type { FileKind } from './columns';
+import { Group } from './Group';
+import { notesOnReading } from './notesOnReading';
+import { type CsvFile, openFile } from './openFile';
+import { readExpenses } from './readExpenses';
+import { Readings } from './Reading';
+import { readInvoices } from './readInvoices';
+import { placeName } from './Row';
+import { settleLayouts } from './settleLayouts';
+import { settleNotation } from './settleNotation';
+import { checkEditedExpenses, checkReusedNumbers, notesOnLacking } from './storedBooks';
 
-export function readCsvGroup(..._given: unknown[]): Promise<Delivery> {
-  throw new Fault('CSV cannot be read yet.');
+/** Reads CSV files that are imported together. It may ask questions, so call it outside any transaction. */
+export async function readCsvGroup(
+  db: Database,
+  store: { tin: string; currency: string; clock: StoreClock },
+  sources: SourceFile[],
+  options: ImportOptions,
+): Promise<Delivery> {
+  const { complete, force = false, paidInFull = false } = options;
+  const group = new Group(store.currency, store.clock);
+  const readings = new Readings(db, store.tin);
+  const columnOptions = (options.column ?? []).map(parseColumnOption);
+  const mapped = columnOptions.map(({ header }) => header);
+
+  const opened: CsvFile[] = [];
+  for (const source of sources) opened.push(await openFile(source, readings, mapped, options.encoding));
+  applyColumnOptions(opened, columnOptions);
+  const files = await settleNotation(await settleLayouts(opened, paidInFull), group.reader, options);
+
+  const invoices = readInvoices(files, group);
+  const expenses = readExpenses(files, group, force);
+  group.faults.throwIfAny();
+
+  const ofKind = (kind: FileKind): CsvFile[] => files.filter((file) => file.kind === kind);
+  const listOf = <Item>(kind: FileKind, { records, withdrawn }: DeliveredList<Item>): DeliveredList<Item> =>
+    ofKind(kind).length > 0 ? { records, withdrawn, complete } : {};
+  return {
+    store: { tin: store.tin },
+    modifiedAt: Math.max(0, ...ofKind('sales').map(({ modifiedAt }) => modifiedAt)),
+    users: {},
+    invoices: listOf('sales', invoices),
+    expenses: listOf('expenses', expenses),
+    notes: [...notesOnReading(files), ...group.vocabulary.notes(), ...group.tally.notes()],
+    placeOf(list, id) {
+      const place = (list === 'invoices' ? invoices.sales : expenses.rows).get(id);
+      return place ? placeName(place) : list;
+    },
+    beforeWriting(view) {
+      if (!force) {
+        checkReusedNumbers(view, invoices.sales.values());
+        checkEditedExpenses(view, expenses, complete);
+      }
+      readings.save(view.db, view.tin);
+      return [
+        ...notesOnLacking(view, 'invoices', invoices.days.range, invoices.sales, complete),
+        ...notesOnLacking(view, 'expenses', expenses.days.range, expenses.rows, complete),
+      ];
+    },
+  };
 }
