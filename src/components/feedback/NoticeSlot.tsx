@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import type { Notice } from '../../hooks/useNotice';
 import { useOnline } from '../../hooks/useOnline';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useCramped } from '../../hooks/useRoom';
-import { SPACE } from '../../styles/layout';
+import { RADIUS, SPACE } from '../../styles/layout';
 import { Banner } from './Banner';
 import { RetryButton } from './RetryButton';
 
@@ -17,7 +16,7 @@ export function NoticeSlot({ notice }: { notice?: Notice | null }): ReactElement
   const t = useTranslate();
   const { briefDateTime } = useFormats();
   const online = useOnline();
-  const still = useReducedMotion();
+  const { colors } = useAppTheme();
   const stale = t(useCramped() ? 'staleBrief' : 'stale');
   switch (notice?.kind) {
     case undefined:
@@ -46,17 +45,26 @@ export function NoticeSlot({ notice }: { notice?: Notice | null }): ReactElement
         />
       );
     case 'updating':
-      // It lasts one round trip, so it lies over the page rather than push it down.
+      // It lasts one round trip, so it shows at once, and lies over the page rather than push it down.
       return (
-        <View role="status" aria-label={t('updating')} testID="updating" style={styles.updating}>
-          <View aria-hidden>
-            <ProgressBar indeterminate={!still} progress={1} />
-          </View>
-        </View>
+        <View
+          role="status"
+          aria-label={t('updating')}
+          testID="updating"
+          style={[styles.updating, { backgroundColor: colors.primary }]}
+        />
       );
   }
 }
 
 const styles = StyleSheet.create({
-  updating: { position: 'absolute', top: SPACE.xs, start: SPACE.lg, end: SPACE.lg, zIndex: 1 },
+  updating: {
+    position: 'absolute',
+    top: SPACE.xs,
+    start: SPACE.lg,
+    end: SPACE.lg,
+    zIndex: 1,
+    height: SPACE.xs,
+    borderRadius: RADIUS.chip,
+  },
 });
