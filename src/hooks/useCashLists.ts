@@ -29,10 +29,11 @@ export function useIsFiltered(list: CashList): boolean {
   return useFilters((filters) => Object.values(filters[list]).some(Boolean));
 }
 
-/** The options that one list holds, for a picker that is open. Two people of one name are told apart by their ids. */
+/** The options that one list holds, for a picker that is open. A person with no name, or a shared one, is told by their id. */
 export function useLookups(kind: LookupKind, list: CashList): Remote<Lookup[]> {
   const lookups = useRemote(queries.lookups(kind, list), true);
   const data = lookups.data?.map((option, _, options) => {
+    if (!option.label) return { ...option, label: option.id };
     const hasNamesake = options.some(({ id, label }) => label === option.label && id !== option.id);
     return hasNamesake ? { ...option, label: `${option.label} (${option.id})` } : option;
   });

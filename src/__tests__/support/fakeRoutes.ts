@@ -226,8 +226,6 @@ export const ROUTES: { [Name in Route]: (account: Account, input: InputOf<Name>)
       ]),
     );
     const options = [...labels].filter(([id]) => id).map(([id, label]) => ({ id, label, kind }));
-    return options.sort(
-      (one, other) => one.label.localeCompare(other.label) || one.id.localeCompare(other.id),
-    );
+    return options.sort((one, other) => one.label.localeCompare(other.label));
   },
 };
