@@ -17,6 +17,7 @@ function phone(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -88,6 +88,14 @@ test('a logout during a refresh stays logged out', async () => {
   expect([device.keychain, server.tokens.size]).toEqual([{}, 0]);
 });
 
+test('a slow save of the token cannot undo a logout', async () => {
+  device.keychainDelay = 5000;
+  await app.startAs();
+  await app.logOut();
+  await app.wait(10_000);
+  expect(device.keychain).toEqual({});
+});
+
 test('logout works when the server cannot be told', async () => {
   await app.startAs();
   await app.setOnline(false);
@@ -155,6 +163,17 @@ describe('a permission taken away', () => {
     await app.openTab('Overview');
     expect(screen.getByText('Flour 25 kg')).toBeVisible();
     expect(everythingHeld()).not.toMatch(/31\.57|Unit cost/);
+  });
+
+  test('is not brought back by a late reply, even when no other can be had', async () => {
+    await app.startAs();
+    server.delayNext('payments', 5000);
+    await app.openTab('Payments');
+    server.user('owner').permissions = ['view_payments'];
+    await app.openTab('Expenses');
+    server.outage = 'server_error';
+    await app.wait(6000);
+    expect(screen.getByText("You don't have permission to view these records")).toBeVisible();
   });
 
   test('comes back with a pull to refresh once it is granted', async () => {

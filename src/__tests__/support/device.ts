@@ -7,6 +7,7 @@ export const device = {
   wipe() {
     Object.assign(this, {
       keychain: {},
+      keychainDelay: 0,
       storage: {},
       storageBroken: false,
       languages: ['en-US'],

@@ -5,11 +5,27 @@ import { NOW, STORES } from '../../../server/__tests__/support/stores';
 import { quit } from './app';
 import { device as mockDevice, server as mockServer } from './device';
 
+// The preset's clock is a mock, which would remember each of the scheduler's many looks at it.
+
+performance.now = performance.now.getMockImplementation();
+
+// For its warnings React records a stack with each element, up to a budget a second. Fake time renews that budget
+// all the time, which took a fifth of each test, so it is kept spent.
+Object.defineProperty(
+  jest.requireActual('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set: () => {} },
+);
+
 jest.mock('../../state/api', () => ({ api: jest.requireActual('./device').server.client }));
 
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockDevice.keychain[key] ?? null,
-  setItemAsync: async (key, value) => void (mockDevice.keychain[key] = value),
+  setItemAsync: async (key, value) => {
+    if (mockDevice.keychainDelay)
+      await new Promise((resolve) => setTimeout(resolve, mockDevice.keychainDelay));
+    mockDevice.keychain[key] = value;
+  },
   deleteItemAsync: async (key) => void delete mockDevice.keychain[key],
 }));
 
