@@ -122,6 +122,7 @@ export function textOf(element) {
 
 export const textsOf = (testID) => screen.queryAllByTestId(testID).map(textOf);
 export const rows = () => textsOf('record');
+export const listTotals = () => textsOf('list-totals')[0];
 export const page = () => screen.getByTestId('page');
 
 export function tiles() {
@@ -137,8 +138,8 @@ export async function openRow(text) {
 /** The list on screen. It mounts only some rows, so what it has loaded is read from its props. */
 function list() {
   let node = page();
-  while (node.type !== FlatList) node = node.parent;
-  return node.props;
+  while (node && node.type !== FlatList) node = node.parent;
+  return node?.props;
 }
 
 export const loadedIds = () => list().data?.map(({ id }) => id) ?? [];
@@ -152,7 +153,7 @@ export async function scrollTo(index) {
 
 /** A list can only be pulled from its top. */
 export async function pullToRefresh() {
-  await scrollTo(0);
+  if (list()?.onViewableItemsChanged) await scrollTo(0);
   await act(async () => page().props.refreshControl.props.onRefresh());
   await wait();
 }
