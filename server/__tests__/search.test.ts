@@ -24,6 +24,7 @@ test('search takes words in any order, ignores how they are spelled, and takes s
     'O’Neil!': ["o'neil", "'", '!'],
     'Layla  Haddad': ['  layla   had ', 'had layla', 'inv-77'],
     'عبد الله كمال': ['عبدالله', 'کمال عبد الله'],
+    'Unit 0012345678': ['12345', '0012345678', 'unit 45678', '2345'],
     '"Joe" OR * 😀': ['"joe"', 'or *', '😀', '"'],
   };
   const invoices = Object.keys(searches).map((customerName, id) =>
@@ -35,7 +36,8 @@ test('search takes words in any order, ignores how they are spelled, and takes s
     for (const q of spellings) expect([q, await ids('/invoices', { q })]).toEqual([q, [`7${index}`]]);
   expect(await ids('/invoices', { q: '70cedar' })).toEqual([]);
   expect(await ids('/invoices', { q: 'cedar layla' })).toEqual([]);
-  expect(await ids('/invoices', { q: ' # ' })).toHaveLength(10);
+  expect(await ids('/invoices', { q: ' # ' })).toHaveLength(11);
+  expect(await ids('/invoices', { q: '9945678' })).toEqual([]);
 });
 
 test('a search pages through just the rows of the whole list that hold its words, and its sums are theirs', async () => {

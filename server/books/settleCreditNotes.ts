@@ -1,6 +1,6 @@
 import { type Standing, standingOf, standingOfSettledNote } from '../../domain/balance';
 import { isCreditNote } from '../../domain/records';
-import { selectCredited, selectNotesNaming } from '../database/creditLinks';
+import { creditedInvoice, selectNotesNaming } from '../database/creditLinks';
 import { unpackReturns } from '../database/invoiceLines';
 import { prepared, queries, type Slot } from '../database/statement';
 import type { Tables } from '../database/tables';
@@ -42,7 +42,7 @@ function settle(books: Books, id: string): void {
   if (!before) return;
   const own = { total: before.total, paid: before.own_paid, returns: unpackReturns(before.returns) };
   const standing = standingColumns(
-    selectCredited(db, { tin, id: before.credit_for }).length > 0
+    creditedInvoice(db, tin, before.credit_for)
       ? standingOfSettledNote(own)
       : standingOf(own, isCreditNote(own) ? [] : selectNotesNaming(db, { tin, credit_for: id })),
   );

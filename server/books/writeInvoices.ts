@@ -2,7 +2,7 @@ import { standingOf } from '../../domain/balance';
 import { sumExact } from '../../domain/money';
 import { countingKey } from '../../domain/text';
 import { packReturns } from '../database/invoiceLines';
-import { indexedText, keysAround } from '../database/searchIndex';
+import { END_OF_KEYS, indexedText, keysAround } from '../database/searchIndex';
 import { insertion, prepared, queries, type Slot } from '../database/statement';
 import { codeOf } from '../Fault';
 import type { InvoiceRecord } from '../importing/Delivery';
@@ -121,7 +121,7 @@ export function writeInvoices(
   // All the old versions go first, so that a payment can move between two of them.
   const removed = [...gone, ...outdated].flatMap((id) => remove(books, id));
 
-  // In the order of time, keys rise, and the tables and the search index are only appended to.
+  // In the order of time, keys rise, and the tables are only appended to.
   const written = drafts
     .sort((one, other) => one.at - other.at)
     .map((draft, index) => {
@@ -132,9 +132,9 @@ export function writeInvoices(
     });
   settleCreditNotes(books, [...removed, ...written]);
 
-  // The index writes out its buffer whenever another kind of statement comes between, so these run together.
-  for (const { key } of removed) deleteFromSearch(db, { rowid: key });
-  for (const { key, record } of written)
-    insertIntoSearch(db, { rowid: key, text: indexedText(record.number, record.customerName) });
+  // The index writes out its buffer whenever its rows stop rising or another statement comes between.
+  for (const { key } of removed) deleteFromSearch(db, { rowid: END_OF_KEYS - key });
+  for (const { key, record } of written.reverse())
+    insertIntoSearch(db, { rowid: END_OF_KEYS - key, text: indexedText(record.number, record.customerName) });
   return tally;
 }

@@ -3,7 +3,7 @@ import { breakdownOf, countedReturns } from '../../domain/balance';
 import { type Exact, toAmount, toMeasure } from '../../domain/money';
 import { type Invoice, type InvoiceItem, isCreditNote, type ReturnLine } from '../../domain/records';
 import type { Account } from '../auth/accounts';
-import { selectCredited, selectNotesNaming } from '../database/creditLinks';
+import { creditedInvoice, selectNotesNaming } from '../database/creditLinks';
 import { unpackItems, unpackReturns } from '../database/invoiceLines';
 import { prepared, queries, type Slot } from '../database/statement';
 import { Refusal } from '../Refusal';
@@ -54,7 +54,7 @@ export function readInvoice(db: Database, account: Account, { id }: { id: string
   const [row] = selectInvoice(db, { tin, id });
   if (!row) throw new Refusal('not_found', 'No invoice has this id.');
   const { taxIncluded, adjustment } = breakdownOf(row.subtotal, row.tax_total, row.total);
-  const notes = isCreditNote(row) ? [] : selectNotesNaming(db, { tin, credit_for: id });
+  const notes = row.has_returns && !isCreditNote(row) ? selectNotesNaming(db, { tin, credit_for: id }) : [];
   return Object.assign(presentInvoiceSummary(row, account), {
     issuerName: row.issuer_name,
     subtotal: toAmount(row.subtotal),
@@ -62,7 +62,7 @@ export function readInvoice(db: Database, account: Account, { id }: { id: string
     taxIncluded,
     adjustment: toAmount(adjustment),
     returnedTotal: toAmount(row.returned),
-    creditFor: selectCredited(db, { tin, id: row.credit_for })[0] ?? null,
+    creditFor: creditedInvoice(db, tin, row.credit_for),
     creditNotes: notes.map((note) => ({
       id: note.id,
       number: note.number,
