@@ -67,7 +67,10 @@ describe('a format 1 database with refunds', () => {
     });
     expect((await get('/invoices', { q: "o'neil عبدالله" })).items).toMatchObject([{ id: '9' }]);
     expect(await get('/lookups', { kind: 'issuer' })).toMatchObject([{ id: 'sami' }]);
-    expect(await get('/totals/expenses', { method: 'cash', issuer: 'sami' })).toEqual({ count: 2, amount: 7 });
+    expect(await get('/totals/expenses', { method: 'cash', issuer: 'sami' })).toEqual({
+      count: 2,
+      amount: 7,
+    });
   });
 
   test('says that a long upgrade will take a while, and is unharmed when that is cut short', async () => {
@@ -79,7 +82,9 @@ describe('a format 1 database with refunds', () => {
     await upgrade.printed(/Upgrading the database: 25,003 invoices/);
     upgrade.child.kill('SIGKILL');
     await upgrade.done;
-    expect(db.prepare('select user_version, count(*) from pragma_user_version, invoices').raw().get()).toEqual([1, 25_003]);
+    expect(
+      db.prepare('select user_version, count(*) from pragma_user_version, invoices').raw().get(),
+    ).toEqual([1, 25_003]);
     db.close();
     expect((await shop.run(['store', 'list'])).stdout).toContain('25,002 invoices, 1 credit note');
   });

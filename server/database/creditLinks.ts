@@ -23,6 +23,10 @@ const selectCredited = prepared((slot: Slot<{ tin: string; id: string }>) =>
 );
 
 /** The invoice that a credit note's `credit_for` settles it on, if there is one. */
-export function creditedInvoice(db: Database, tin: string, creditFor: string | null): { id: string; number: string } | null {
+export function creditedInvoice(
+  db: Database,
+  tin: string,
+  creditFor: string | null,
+): { id: string; number: string } | null {
   return creditFor === null ? null : (selectCredited(db, { tin, id: creditFor })[0] ?? null);
 }

@@ -34,7 +34,9 @@ const FIRST_RARE = 0x20000;
 function digitRuns(text: string): string[] {
   const runs = text.match(/\d{5,}/g) ?? [];
   return runs.flatMap((run) =>
-    Array.from({ length: run.length - 4 }, (_, at) => String.fromCodePoint(FIRST_RARE + Number(run.slice(at, at + 5)))),
+    Array.from({ length: run.length - 4 }, (_, at) =>
+      String.fromCodePoint(FIRST_RARE + Number(run.slice(at, at + 5))),
+    ),
   );
 }
 
@@ -50,7 +52,12 @@ export function matchingAll(words: string[]): string {
   const phrases = words.flatMap((word) => {
     const letters = [...word];
     if (letters.length < 3) return letters.length === 1 ? around(SPACER, letters) : letters.join(SPACER);
-    return [...digitRuns(word).slice(-1).map((run) => around(DIGITS_MARK, [run])), word];
+    return [
+      ...digitRuns(word)
+        .slice(-1)
+        .map((run) => around(DIGITS_MARK, [run])),
+      word,
+    ];
   });
   return [...new Set(phrases)].map((phrase) => `"${phrase.replaceAll('"', '""')}"`).join(' ');
 }
