@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { TIMEOUT_MS } from '../api/ApiClient';
 import { withDeadline } from '../utils/withDeadline';
@@ -6,14 +5,6 @@ import { api } from './api';
 
 /** A radio can take a moment to wake, so the server is tried twice. */
 const PROBE_DELAYS_MS = [0, 3000];
-
-export function watchConnection(): void {
-  // Left alone, NetInfo polls a third party's address to test the connection.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
-  );
-}
 
 /** NetInfo misses a network that came back while the app was away, so our own server has the last word. */
 export async function doubtOffline(): Promise<void> {

@@ -1,8 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { restoreSession, resumeSession } from './auth';
-import { doubtOffline, watchConnection } from './connection';
+import { doubtOffline } from './connection';
 import { syncToday } from './filters';
+import { watchNetwork } from './network';
 import { loadPreferences } from './preferences';
 
 function watchForeground(): void {
@@ -22,7 +23,7 @@ function watchForeground(): void {
 
 /** Runs once, before the first screen. */
 export async function launch(): Promise<void> {
-  watchConnection();
+  onlineManager.setEventListener(watchNetwork);
   onlineManager.subscribe((online) => {
     if (online) void resumeSession();
   });
