@@ -18,8 +18,15 @@ const SUMS = ['count', 'amount', 'gross'] as const;
 const addToRow = prepared((slot: Slot<Row>) =>
   queries
     .insertInto('totals')
-    .columns([...KEY, ...SUMS])
-    .expression(queries.selectNoFrom([...KEY, ...SUMS].map((name) => slot(name).as(name))))
+    .values({
+      tin: slot('tin'),
+      book: slot('book'),
+      filters: slot('filters'),
+      day: slot('day'),
+      count: slot('count'),
+      amount: slot('amount'),
+      gross: slot('gross'),
+    })
     .onConflict((conflict) =>
       conflict
         .columns(KEY)
