@@ -7,7 +7,7 @@ import {
   settled1042,
 } from '../src/__tests__/support/changes';
 import { expect, testWithOwnShop as test } from './support/fixtures';
-import { current, everyRow, refresh } from './support/reading';
+import { current, everyRow, refresh, scrollDown } from './support/reading';
 
 const totals = (phone) => phone.screen.getByTestId('list-totals');
 
@@ -148,7 +148,7 @@ test('a tile opens its list at the top, and so does a tap on the chosen tab', as
     await phone.tile('totalPayments').click();
   };
   for (const goToTop of [throughTile, () => phone.tab('payments')]) {
-    await phone.scrollBy(900);
+    await scrollDown(phone);
     await expect(totals(phone)).not.toBeInViewport();
     await goToTop();
     await expect(totals(phone)).toBeInViewport();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { current, everyRow } from './support/reading';
+import { current, everyRow, scrollDown } from './support/reading';
 
 const notice = (phone) => phone.screen.getByTestId('notice');
 const failure = (phone) => phone.screen.getByText(phone.t('loadFailed')).first();
@@ -66,7 +66,7 @@ test('a failed reload is marked in view while scrolled down, and Retry shows its
   page,
 }) => {
   await openAllInvoices(phone);
-  await phone.scrollBy(900);
+  await scrollDown(phone);
   await phone.fail(/invoices/, 400, 'bad_request');
   await phone.tab('settings');
   await page.clock.fastForward(31_000);
@@ -82,7 +82,7 @@ test('a failed reload is marked in view while scrolled down, and Retry shows its
   await expect(notice(phone)).toContainText(phone.t('loadFailed'));
   answer.now();
   await expect(failure(phone)).toBeHidden();
-  expect(await phone.scrollTop()).toBeGreaterThan(600);
+  expect(await phone.scrollTop()).toBeGreaterThan(800);
 });
 
 test('a detail marks a failed reload too', async ({ phone, page }) => {

@@ -7,7 +7,7 @@ import { everyRow, refresh } from './support/reading';
 
 const SEEDS = [1, 2, 3];
 const STEPS = 20;
-const SHOP = { tin: '4321' };
+const SHOP = { tin: '8642' };
 
 const PERIODS = {
   Today: '2026-04-15',

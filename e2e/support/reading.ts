@@ -14,6 +14,12 @@ export async function refresh(phone) {
   await current(phone);
 }
 
+/** Scrolls 900 points down, which a list allows only once it has mounted more than its first rows. */
+export async function scrollDown(phone) {
+  const list = phone.screen.getByTestId('page');
+  await expect.poll(() => list.evaluate((page) => ((page.scrollTop = 900), page.scrollTop))).toBe(900);
+}
+
 /** Scrolls from the top until the list stops growing, and gives each row's text. Only some are mounted at a time. */
 export async function everyRow(phone, expected) {
   const seen = new Set();

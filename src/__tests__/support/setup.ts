@@ -5,8 +5,10 @@ import { NOW, STORES } from '../../../server/__tests__/support/stores';
 import { quit } from './app';
 import { device as mockDevice, server as mockServer } from './device';
 
-// The preset's clock is a mock, which would remember each of the scheduler's many looks at it.
+// With an empty cache, a file's first test also compiles React Native, which takes minutes on a busy machine.
+jest.setTimeout(300_000);
 
+// The preset's clock is a mock, which would remember each of the scheduler's many looks at it.
 performance.now = performance.now.getMockImplementation();
 
 // For its warnings React records a stack with each element, up to a budget a second. Fake time renews that budget
