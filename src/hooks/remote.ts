@@ -5,6 +5,8 @@ export type Gap = 'loading' | 'offline' | 'failed' | 'denied' | 'missing';
 export interface Remote<Data> {
   data: Data | undefined;
   gap: Gap | null;
+  /** Up to when the back office had reported when `data` was loaded: null if it never had. */
+  asOf?: string | null;
   /** The store has changed since `data` was loaded. */
   outdated?: boolean;
   /** The gap is `failed`, and another try is under way. */

@@ -51,15 +51,13 @@ export function useInvoiceList(): InvoiceList {
   const request = { ...period, ...anyDate };
   const list = useSummedList(queries.invoices(request), queries.invoiceTotals(request), inView, period?.to);
 
-  const looksFurther = !allDates && (search !== undefined || status === 'stillOwed');
-  const everywhere = useRemote(
-    { ...queries.invoiceTotals(anyDate), ...(!looksFurther && { enabled: false }) },
-    inView,
-  );
+  // Under any other filter this is the list's own query, which costs no request and leaves no difference.
+  const looksFurther = search !== undefined || status === 'stillOwed';
+  const widest = useRemote(queries.invoiceTotals(looksFurther ? anyDate : request), inView);
   return {
     list,
     applied: { ...filters, search },
     filtered: Boolean(search || status || hasReturns),
-    onOtherDates: (looksFurther && rowCount(everywhere) - rowCount(list.totals)) || 0,
+    onOtherDates: rowCount(widest) - rowCount(list.totals) || 0,
   };
 }

@@ -4,7 +4,7 @@ import type { ListQuery } from '../state/queries';
 import { queryClient } from '../state/queryClient';
 import type { Remote } from './remote';
 import { useOnline } from './useOnline';
-import { useShown, whenWanted } from './useRemote';
+import { useShown, whenWanted } from './useShown';
 
 export interface Paging {
   /** Changes with the filters, so that the list starts again from its top. */
@@ -29,7 +29,8 @@ function keepFirstPage(identity: string): void {
 /** A list that loads page by page. `reload` starts it again; any other reload keeps its length and the reader's place. */
 export function usePagedList<Item>(options: ListQuery<Item>, inView: boolean): PagedList<Item> {
   const online = useOnline();
-  const query = useInfiniteQuery({ ...options, enabled: whenWanted(options.meta, inView) });
+  const needs = options.meta?.needs;
+  const query = useInfiniteQuery({ ...options, enabled: whenWanted(needs, inView) });
   const pages = query.data?.pages;
   // A page of a newer revision could repeat or skip rows, so it waits until those before it are reloaded.
   const data = useMemo(
@@ -47,7 +48,7 @@ export function usePagedList<Item>(options: ListQuery<Item>, inView: boolean): P
   }
 
   const error = query.isFetchNextPageError ? null : query.error;
-  const list = useShown(query, options.meta, inView, { data, replies: pages ?? [], error, reload });
+  const list = useShown(query, { needs, inView, replies: pages ?? [], data, error, reload });
 
   function nextPage(): Paging['next'] {
     if (!query.hasNextPage) return 'none';

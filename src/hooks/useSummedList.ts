@@ -7,7 +7,7 @@ import { useRemote } from './useRemote';
 
 export interface SummedList<Item, Totals> extends PagedList<Item> {
   /** Loaded beside the first page. */
-  totals: Remote<Totals> & { asOf: string | null | undefined };
+  totals: Remote<Totals>;
   notice: Notice | null;
 }
 
