@@ -17,6 +17,7 @@ const RENEW_EARLY_MS = 2 * MINUTE_MS;
 export interface SignIn {
   token: string;
   readonly ended: AbortController;
+  renewedAt: number;
   renewAt: number;
   /** The store's revision that the session's settings are at least as new as. */
   revision?: string | null;
@@ -34,7 +35,7 @@ function storeToken(token: string | null): void {
 }
 
 function begin(token: string): SignIn {
-  current = { token, ended: new AbortController(), renewAt: 0 };
+  current = { token, ended: new AbortController(), renewedAt: 0, renewAt: 0 };
   return current;
 }
 
@@ -49,6 +50,7 @@ function adopt(signIn: SignIn, session: Session): void {
   storeToken(session.idToken);
   // The floor keeps a phone whose clock runs ahead from renewing in a loop.
   const wait = Math.max(Date.parse(session.expiresAt) - Date.now() - RENEW_EARLY_MS, MINUTE_MS);
+  signIn.renewedAt = Date.now();
   signIn.renewAt = Date.now() + wait;
   clearTimeout(signIn.timer);
   signIn.timer = setTimeout(renewQuietly, Math.min(wait, 60 * MINUTE_MS));

@@ -4,7 +4,7 @@ import { currentSignIn, endIfRefused, renew, renewQuietly, type SignIn } from '.
 import { permissionsListener } from './permissions';
 import { revisionListener, useRevision } from './revision';
 
-export type Request<Value> = (caller: Caller) => Promise<Value>;
+type Request<Value> = (caller: Caller) => Promise<Value>;
 
 /** An answer, with the state of the store that it tells of. */
 export interface Reply<Value> extends Omit<Standing, 'permissions'> {
@@ -23,7 +23,8 @@ async function ask<Value>(
     heard = standing;
     hearRevision(standing);
     hearPermissions(standing.permissions);
-    signIn.revision ??= standing.revision;
+    // A session just issued has the first reply's settings, which spares a launch a third round trip.
+    if (Date.now() - signIn.renewedAt < TIMEOUT_MS) signIn.revision ??= standing.revision;
   }
   try {
     const value = await request({ token: signIn.token, signal, onStanding });

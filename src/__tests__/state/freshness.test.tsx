@@ -157,6 +157,18 @@ test('a corrected currency comes with the figures, never after them', async () =
   expect(app.tiles()[1]).toBe('LBP 4,500,000.00');
 });
 
+test('a currency corrected between the sign-in and its first figures comes with them too', async () => {
+  await app.start();
+  server.delayNext('signIn', 1000);
+  await app.signIn('owner', '0007');
+  server.outage = 'server_error';
+  await app.wait(30_000);
+  server.load(correctedShop);
+  server.outage = null;
+  await app.wait(30_000);
+  expect(app.tiles()[1]).toBe('LBP 4,500,000.00');
+});
+
 test("a corrected zone moves Today to the store's day", async () => {
   await app.startAs();
   await app.pick('Period', /Today/);
@@ -222,7 +234,9 @@ test('a tile opens its list at the top, and so does a tap on the chosen tab', as
   // There is no layout here, so the test watches what the list is told.
   const scroll = jest.spyOn(FlatList.prototype, 'scrollToOffset');
   const sentToTop = () =>
-    scroll.mock.calls.filter(([{ offset }], call) => offset === 0 && scroll.mock.contexts[call].props.data[0].invoiceId).length;
+    scroll.mock.calls.filter(
+      ([{ offset }], call) => offset === 0 && scroll.mock.contexts[call].props.data[0].invoiceId,
+    ).length;
   await visit('Overview', 'Payments', 'Overview');
   expect(sentToTop()).toBe(0);
   await app.tap('Total payments: $300.00');
