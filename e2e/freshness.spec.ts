@@ -147,7 +147,11 @@ test('a tile opens its list at the top, and so does a tap on the chosen tab', as
     await phone.tab('overview');
     await phone.tile('totalPayments').click();
   };
-  for (const goToTop of [throughTile, () => phone.tab('payments')]) {
+  const fromDetail = async () => {
+    await phone.row('INV-2010').click();
+    await throughTile();
+  };
+  for (const goToTop of [throughTile, fromDetail, () => phone.tab('payments')]) {
     await scrollDown(phone);
     await expect(totals(phone)).not.toBeInViewport();
     await goToTop();

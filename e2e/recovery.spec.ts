@@ -86,11 +86,13 @@ test('a failed reload is marked in view while scrolled down, and Retry shows its
 });
 
 test('a detail marks a failed reload too', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 390, height: 500 });
   await phone.row('INV-1042').click();
   await expect(phone.text('items')).toBeVisible();
   await phone.fail();
   await phone.button('refresh').click();
   await phone.scrollBy(900);
+  await expect(phone.screen.getByTestId('invoice-heading')).not.toBeInViewport();
   await expect(notice(phone)).toContainText(phone.t('loadFailed'));
   await expect(notice(phone)).toBeInViewport({ ratio: 1 });
   await page.unrouteAll();

@@ -1,13 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import { installation } from '../../server/__tests__/support/command';
-import { STORES } from '../../server/__tests__/support/stores';
+import { market, newStore, STORES } from '../../server/__tests__/support/stores';
 import { FIGURE_STORES } from './figureStores';
 import { HARD_STORES } from './hardStores';
 import { Phone } from './Phone';
 
-async function runShop(provide) {
+async function runShop(stores, provide) {
   const shop = installation();
-  await shop.load(...STORES, ...HARD_STORES, ...FIGURE_STORES);
+  await shop.load(...stores);
   await provide({ ...shop, ...(await shop.serve()) });
   await shop.close();
 }
@@ -21,13 +21,16 @@ async function holdPhone(page, shop, provide) {
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
 export const test = base.extend({
-  sharedShop: [({}, provide) => runShop(provide), { scope: 'worker' }],
+  sharedShop: [
+    ({}, provide) => runShop([...STORES, ...HARD_STORES, ...FIGURE_STORES], provide),
+    { scope: 'worker' },
+  ],
   phone: ({ page, sharedShop }, provide) => holdPhone(page, sharedShop, provide),
 });
 
-/** For a test that changes the store: it gets a server of its own. */
+/** For a test that changes the store: it gets a server of its own, with the market and the new store. */
 export const testWithOwnShop = base.extend({
-  shop: ({}, provide) => runShop(provide),
+  shop: ({}, provide) => runShop([market, newStore], provide),
   phone: ({ page, shop }, provide) => holdPhone(page, shop, provide),
 });
 
