@@ -11,14 +11,6 @@ jest.setTimeout(300_000);
 // The preset's clock is a mock, which would remember each of the scheduler's many looks at it.
 performance.now = performance.now.getMockImplementation();
 
-// For its warnings React records a stack with each element, up to a budget a second. Fake time renews that budget
-// all the time, which took a fifth of each test, so it is kept spent.
-Object.defineProperty(
-  jest.requireActual('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
-  'recentlyCreatedOwnerStacks',
-  { get: () => Infinity, set: () => {} },
-);
-
 jest.mock('../../state/api', () => ({ api: jest.requireActual('./device').server.client }));
 
 jest.mock('expo-secure-store', () => ({
