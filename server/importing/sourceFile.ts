@@ -28,7 +28,9 @@ export async function readSourceFile(path: string): Promise<SourceFile> {
 
 export function textOf({ name, bytes }: SourceFile, encoding: string = 'utf-8'): string {
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    // Unless it streams, Node takes windows-1252 for Latin-1, and loses € and ’.
+    return decoder.decode(bytes, { stream: decoder.encoding === 'windows-1252' });
   } catch {
     throw new Fault(
       `${name} is not text in the encoding ${quoted(encoding)}. Save it as UTF-8, or name its encoding with --encoding, such as windows-1256 (Arabic), windows-1252 (Western) or utf-16le.`,
