@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { divideExact, multiplyExact, parseExact } from '../../domain/money';
-import { CurrencySigns } from '../csv/currencySigns';
-import { readAmount } from '../csv/readAmount';
-import { readDate, readTime } from '../csv/readDate';
-import { splitRows } from '../csv/splitRows';
+import { CurrencySigns } from '../csv/cells/CurrencySigns';
+import { readAmount } from '../csv/cells/readAmount';
+import { readDate, readTime } from '../csv/cells/readDate';
+import { PIECE_LENGTH, splitRows } from '../csv/files/splitRows';
 
 const amount = (cell, currency = 'USD') => readAmount(cell, new CurrencySigns(currency));
 const wall = ({ wallTime }) => new Date(wallTime).toISOString().slice(0, 19);
@@ -203,7 +203,7 @@ test('rows are the same wherever the pieces of a long file end', () => {
   const tail = 'a, "b,\r\n ""c""" ,d\r\n\r\n"e",,f\rg\n"h"';
   for (let cut = 0; cut <= tail.length; cut++) {
     const rows = [];
-    const text = `${'x'.repeat(250_000 - cut - 1)}\n${tail}`;
+    const text = `${'x'.repeat(PIECE_LENGTH - cut - 1)}\n${tail}`;
     splitRows({ name: 'long.csv', text, delimiter: ',' }, (cells, row, ended) =>
       rows.push([row, ended, ...cells]),
     );

@@ -1,4 +1,5 @@
 import type { Database } from 'better-sqlite3';
+import { readCsvGroup } from '../csv/readCsvGroup';
 import { explain, Fault } from '../Fault';
 import { isCsv } from '../importing/batches';
 import type { Delivery } from '../importing/Delivery';
@@ -6,7 +7,7 @@ import { importDelivery } from '../importing/importDelivery';
 import type { ImportOptions } from '../importing/ImportOptions';
 import { report } from '../importing/report';
 import { readSourceFile, textOf } from '../importing/sourceFile';
-import { printable } from '../printable';
+import { counted, printable } from '../printable';
 import { StoreClock } from '../StoreClock';
 import { parseJson } from '../storeFile/parseJson';
 import { readStoreFile } from '../storeFile/readStoreFile';
@@ -14,13 +15,12 @@ import { STORE } from './values';
 import { requireStore } from './withRecords';
 
 const PROGRESS_EVERY = 10_000;
+const SHOWN_PATHS = 5;
 
 async function readCsv(db: Database, paths: string[], options: ImportOptions): Promise<Delivery> {
   const tin = await STORE.required(options.store);
   const { currency, timeZone } = requireStore(db, tin).settings;
-  const files = await Promise.all(paths.map(readSourceFile));
-  const { readCsvGroup } = await import('../csv/readCsvGroup');
-  return readCsvGroup(db, { tin, currency, clock: StoreClock.of(timeZone) }, files, options);
+  return readCsvGroup(db, { tin, currency, clock: StoreClock.of(timeZone) }, paths, options);
 }
 
 async function readJson(path: string, { encoding, store, complete }: ImportOptions): Promise<Delivery> {
@@ -33,6 +33,13 @@ async function readJson(path: string, { encoding, store, complete }: ImportOptio
   return delivery;
 }
 
+function namesOf(paths: string[]): string {
+  const shown = paths.slice(0, SHOWN_PATHS).map(printable).join(', ');
+  return paths.length > SHOWN_PATHS
+    ? `${shown} and ${counted(paths.length - SHOWN_PATHS, 'more file')}`
+    : shown;
+}
+
 const indented = (lines: string[]): string => lines.map((line) => `\n  ${line}`).join('');
 
 /** Imports a store file or a group of CSV files in one transaction, and prints its report. */
@@ -42,7 +49,7 @@ export async function importBatch(
   options: ImportOptions,
   { isLast, beforeCommit }: { isLast: boolean; beforeCommit?: () => void },
 ): Promise<void> {
-  const names = paths.map(printable).join(', ');
+  const names = namesOf(paths);
   const [first = ''] = paths;
   try {
     const delivery = await (isCsv(first) ? readCsv(db, paths, options) : readJson(first, options));

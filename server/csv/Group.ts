@@ -1,9 +1,11 @@
+import { Fault } from '../Fault';
 import { Faults } from '../importing/Faults';
 import { Vocabulary } from '../importing/Vocabulary';
 import { instantOf, type WrittenDate } from '../importing/writtenDate';
 import { counted } from '../printable';
 import type { StoreClock } from '../StoreClock';
-import { CellReader } from './CellReader';
+import { CellReader } from './cells/CellReader';
+import { MAX_RECORDS } from './limits';
 import { Tally } from './Tally';
 
 const PROGRESS_EVERY_ROWS = 100_000;
@@ -15,6 +17,7 @@ export class Group {
   readonly tally = new Tally();
   readonly reader: CellReader;
   private rows = 0;
+  private records = 0;
 
   constructor(
     currency: string,
@@ -25,6 +28,13 @@ export class Group {
 
   dayOf(date: WrittenDate): number {
     return this.clock.dayOf(instantOf(date, this.clock));
+  }
+
+  countRecord(): void {
+    if (++this.records > MAX_RECORDS)
+      throw new Fault(
+        `One import takes at most ${MAX_RECORDS.toLocaleString('en')} invoices and expenses; import a shorter period at a time`,
+      );
   }
 
   countRow(fileName: string): void {

@@ -1,26 +1,25 @@
 import type { Database } from 'better-sqlite3';
 import type { DeliveredList, Delivery } from '../importing/Delivery';
 import type { ImportOptions } from '../importing/ImportOptions';
-import type { SourceFile } from '../importing/sourceFile';
 import type { StoreClock } from '../StoreClock';
-import { applyColumnOptions, parseColumnOption } from './columnOptions';
+import { applyColumnOptions, parseColumnOption } from './files/columnOptions';
 import type { FileKind } from './columns';
 import { Group } from './Group';
-import { notesOnReading } from './notesOnReading';
-import { type CsvFile, openFile } from './openFile';
+import { notesOnReading } from './files/notesOnReading';
+import { type CsvFile, openFiles } from './files/openFiles';
 import { readExpenses } from './readExpenses';
-import { Readings } from './Reading';
-import { readInvoices } from './readInvoices';
-import { placeName } from './Row';
-import { settleLayouts } from './settleLayouts';
-import { settleNotation } from './settleNotation';
+import { Readings } from './files/Reading';
+import { readInvoices } from './sales/readInvoices';
+import { placeName } from './rows/Row';
+import { settleLayouts } from './files/settleLayouts';
+import { settleNotation } from './files/settleNotation';
 import { checkEditedExpenses, checkReusedNumbers, notesOnLacking } from './storedBooks';
 
 /** Reads CSV files that are imported together. It may ask questions, so call it outside any transaction. */
 export async function readCsvGroup(
   db: Database,
   store: { tin: string; currency: string; clock: StoreClock },
-  sources: SourceFile[],
+  paths: string[],
   options: ImportOptions,
 ): Promise<Delivery> {
   const { complete, force = false, paidInFull = false } = options;
@@ -29,8 +28,7 @@ export async function readCsvGroup(
   const columnOptions = (options.column ?? []).map(parseColumnOption);
   const mapped = columnOptions.map(({ header }) => header);
 
-  const opened: CsvFile[] = [];
-  for (const source of sources) opened.push(await openFile(source, readings, mapped, options.encoding));
+  const opened = await openFiles(paths, readings, mapped, options.encoding);
   applyColumnOptions(opened, columnOptions);
   const files = await settleNotation(await settleLayouts(opened, paidInFull), group.reader, options);
 
@@ -49,17 +47,17 @@ export async function readCsvGroup(
     expenses: listOf('expenses', expenses),
     notes: [...notesOnReading(files), ...group.vocabulary.notes(), ...group.tally.notes()],
     placeOf(list, id) {
-      const place = (list === 'invoices' ? invoices.sales : expenses.rows).get(id);
+      const place = (list === 'invoices' ? invoices.marks : expenses.rows).get(id);
       return place ? placeName(place) : list;
     },
     beforeWriting(view) {
       if (!force) {
-        checkReusedNumbers(view, invoices.sales.values());
+        checkReusedNumbers(view, invoices.marks);
         checkEditedExpenses(view, expenses, complete);
       }
       readings.save(view.db, view.tin);
       return [
-        ...notesOnLacking(view, 'invoices', invoices.days.range, invoices.sales, complete),
+        ...notesOnLacking(view, 'invoices', invoices.days.range, invoices.marks, complete),
         ...notesOnLacking(view, 'expenses', expenses.days.range, expenses.rows, complete),
       ];
     },

@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 import type { ExpenseRecord } from '../importing/Delivery';
 import { Vocabulary } from '../importing/Vocabulary';
 import { DaySpan } from './days';
-import { eachRow } from './eachRow';
+import { eachRow } from './rows/eachRow';
 import type { Group } from './Group';
-import { type Place, placeName, type Row } from './Row';
-import type { SettledFile } from './settleNotation';
+import { type Place, placeName, type Row } from './rows/Row';
+import type { SettledFile } from './files/settleNotation';
 
 interface ExpenseRow extends Place {
   record: ExpenseRecord;
@@ -51,12 +51,12 @@ function expenseOf(row: Row): ExpenseRow | null {
   };
   const status = row.label('status');
   if (!date) row.fault('date', 'is blank; every expense needs its date');
-  if (!date || amount === null) return null;
+  if (!date || row.isFaulty) return null;
   return {
     file: row.file,
     row: row.row,
     status,
-    record: { date, amount, issuerId: cashier, issuerName: cashier, ...details },
+    record: { date, amount: amount ?? 0n, issuerId: cashier, issuerName: cashier, ...details },
   };
 }
 
@@ -66,8 +66,11 @@ function expensesIn(file: SettledFile, group: Group): Map<string, ExpenseRow> {
   const withoutId: Record<'standing' | 'withdrawn', ExpenseRow[]> = { standing: [], withdrawn: [] };
   const words = new Vocabulary();
   eachRow(file, group, (row) => {
-    if (!row.text('expense amount'))
+    const isVoid = words.ofExpense(row.label('status')) === 'withdrawn';
+    // A void that has lost its amount must still remove the expense with its id.
+    if (!row.text('expense amount') && !(isVoid && row.id('id')))
       return group.tally.add('Expenses with a blank amount, left out', () => placeName(row));
+    group.countRecord();
     const expense = expenseOf(row);
     if (!expense) return;
     const { id } = expense.record;
@@ -79,7 +82,7 @@ function expensesIn(file: SettledFile, group: Group): Map<string, ExpenseRow> {
         (problem) => `${problem} of row ${earlier.row}; give each expense its own`,
       );
     else if (id) byId.set(id, expense);
-    else withoutId[words.ofExpense(expense.status) === 'withdrawn' ? 'withdrawn' : 'standing'].push(expense);
+    else withoutId[isVoid ? 'withdrawn' : 'standing'].push(expense);
   });
 
   // Voids take the last numbers, so that an equal row that stands keeps the id that it would have alone.

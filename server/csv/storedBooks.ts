@@ -1,28 +1,25 @@
 import type { DayRange } from '../../domain/period';
 import { storedIdsWithin, storedInvoice } from '../books/stored';
 import type { StoreView } from '../importing/Delivery';
-import { instantOf } from '../importing/writtenDate';
 import { counted, quoted } from '../printable';
 import { dayText } from './days';
-import { signOf } from './invoiceOf';
 import { type GroupExpenses, isKnownByContent } from './readExpenses';
-import type { Sale } from './Sale';
-import { headerOf, placeName } from './Row';
+import { cellName } from './rows/Row';
+import { clashOf, type SaleMark } from './sales/SaleMark';
 
 const asOption = ({ from, to }: DayRange): string => `--complete ${from}..${to}`;
 
 /** A till that starts its numbers again would otherwise overwrite, or void, last year's invoices. */
-export function checkReusedNumbers(store: StoreView, sales: Iterable<Sale>): void {
-  const { clock, faults } = store;
-  for (const sale of sales) {
-    const stored = storedInvoice(store, sale.number);
-    if (!stored || !sale.date) continue;
-    const day = clock.dayOf(stored.at);
-    const isOtherDay = day !== clock.dayOf(instantOf(sale.date, clock));
-    if (!isOtherDay && signOf(sale) * Math.sign(Number(stored.total)) >= 0) continue;
-    faults.add(`stored number ${isOtherDay}`, () => {
+export function checkReusedNumbers(store: StoreView, marks: Map<string, SaleMark>): void {
+  for (const [number, mark] of marks) {
+    const stored = storedInvoice(store, number);
+    if (!stored) continue;
+    const day = store.clock.dayOf(stored.at);
+    const clash = clashOf(mark, { day, sign: Math.sign(Number(stored.total)) });
+    if (!clash) continue;
+    store.faults.add(`stored number ${clash}`, () => {
       const what = `${stored.total < 0n ? 'a credit note' : 'an invoice'} of ${dayText(day)}`;
-      return `${placeName(sale)}, column ${quoted(headerOf(sale.file, 'number'))}: the store has ${quoted(sale.number)} as ${what}, so this one has another ${isOtherDay ? 'day' : 'sign'}. If it corrects that one, add --force; if the till reused the number, give it another`;
+      return `${cellName(mark, 'number')}: the store has ${quoted(number)} as ${what}, so this one has another ${clash}. If it corrects that one, add --force; if the till reused the number, give it another`;
     });
   }
 }

@@ -1,6 +1,6 @@
 import type { Mapping } from '../columns';
-import type { WrittenLine } from '../lines';
-import type { Figures } from '../Sale';
+import type { WrittenLine } from '../sales/lines';
+import type { Figures } from '../sales/Sale';
 
 interface ExportFile {
   /** What the vendor calls it. */

@@ -1,4 +1,4 @@
-import type { Header } from '../Header';
+import type { Header } from '../files/Header';
 import type { ExportDescription } from './ExportDescription';
 import { loyverse } from './loyverse';
 import { square } from './square';
