@@ -115,11 +115,11 @@ test('the page has the saved appearance before the bundle loads', async ({ phone
   await expect(page.locator('html')).toHaveCSS('background-color', rgb(PALETTES.dark.background));
 });
 
-for (const [reducedMotion, pulses] of [
+for (const [reducedMotion, fades] of [
   ['reduce', false],
   ['no-preference', true],
 ]) {
-  test(`skeletons ${pulses ? 'pulse' : 'keep still'} when motion is set to ${reducedMotion}`, async ({
+  test(`skeletons ${fades ? 'fade' : 'keep still'} when motion is set to ${reducedMotion}`, async ({
     phone,
     page,
   }) => {
@@ -137,7 +137,7 @@ for (const [reducedMotion, pulses] of [
           .evaluate((bar) => bar.style.opacity),
       );
     }
-    expect(opacities.size > 1).toBe(pulses);
+    expect(opacities.size > 1).toBe(fades);
   });
 }
 

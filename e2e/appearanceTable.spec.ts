@@ -31,6 +31,7 @@ for (const [state, reach] of Object.entries(STATES)) {
           await page.emulateMedia({ colorScheme: appearance === 'dark' ? 'light' : 'dark' });
           await show({ appearance, language }, appearance);
           await expect(page.locator('html')).toHaveCSS('color-scheme', appearance);
+          expect([...(await clippedTexts(page)), ...(await illegibleTexts(page, 1))]).toEqual([]);
           const { violations, judged, unjudged } = await audit(page);
           expect(violations).toEqual([]);
           expect(unjudged).toEqual([]);

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { LONG_NAME, LONG_NUMBER, LONG_TIN } from './support/hardStores';
 import { asDrawn, enlargeText, illegibleTexts, roomToScroll } from './support/legibility';
+import { STATES } from './support/states';
 
 for (const appearance of ['light', 'dark']) {
   test.describe(appearance, () => {
@@ -93,6 +94,47 @@ for (const appearance of ['light', 'dark']) {
     });
   });
 }
+
+for (const language of ['en', 'ar']) {
+  test(`at 360 points in ${language}, the period's arrows stay beside its pill from step to step`, async ({
+    phone,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await phone.open({ preferences: { language, defaultPeriod: 'week' } });
+    await phone.signIn();
+    for (const period of ['week', 'lastWeek', 'custom']) {
+      await expect(phone.pill('period')).toContainText(phone.t(period));
+      const [pill, arrow] = await Promise.all(
+        [phone.pill('period'), phone.button('previousPeriod')].map((part) => part.boundingBox()),
+      );
+      expect(Math.abs(arrow.y - pill.y)).toBeLessThan(4);
+      await phone.button('previousPeriod').click();
+    }
+  });
+}
+
+test("at 360 points with 130% text, the appearances line up, and Retry leaves a notice's words their line", async ({
+  phone,
+  page,
+}) => {
+  await enlargeText(page, 1.3, { width: 360, height: 740 });
+  await phone.open({ preferences: { language: 'ar' } });
+  await STATES['overview after a failed refresh'](phone);
+  expect(await asDrawn(phone.text('loadFailed'))).toHaveLength(1);
+  await phone.tab('settings');
+  const choices = await Promise.all(
+    ['system', 'light', 'dark'].map((key) => phone.radio(phone.t(key)).boundingBox()),
+  );
+  expect(new Set(choices.map(({ x }) => x)).size).toBe(1);
+});
+
+test('at 200%, Sign-in keeps in view why its button is disabled offline', async ({ phone, page }) => {
+  await enlargeText(page);
+  await phone.open();
+  await STATES['sign-in offline'](phone);
+  await expect(phone.text('offline')).toBeInViewport({ ratio: 1 });
+});
 
 test('the checks of legibility find a broken word, shrunk text and an amount under its label', async ({
   phone,

@@ -57,11 +57,11 @@ export function roomToScroll(page) {
     .evaluate((scroller) => scroller.clientHeight / innerHeight);
 }
 
-/** Sets the browser's text size to 200%, on the smallest phone. Before the app is opened. */
-export async function enlargeText(page) {
-  await page.setViewportSize({ width: 320, height: 568 });
+/** Sets the browser's text size, by default to 200% on the smallest phone. Before the app is opened. */
+export async function enlargeText(page, scale = 2, screen = { width: 320, height: 568 }) {
+  await page.setViewportSize(screen);
   const browser = await page.context().newCDPSession(page);
-  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * scale) } });
 }
 
 /** A text's characters in the order that they are drawn, from left to right, a line at a time. */

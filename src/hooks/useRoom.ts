@@ -5,10 +5,16 @@ import { useTextScale } from './useTextScale';
 import { useTextStyle } from './useTextStyle';
 
 const CRAMPED_HEIGHT = 480;
+const NARROW_WIDTH = 340;
 
 /** Whether the screen holds few lines of the reader's text, so that what is fixed on it must be brief. */
 export function useCramped(): boolean {
   return useWindowDimensions().height / useTextScale() < CRAMPED_HEIGHT;
+}
+
+/** Whether a line holds few words of the reader's text, so that controls cannot share one with a sentence. */
+export function useNarrow(): boolean {
+  return useWindowDimensions().width / useTextScale() < NARROW_WIDTH;
 }
 
 /** The largest size at which the amounts in a text stay whole inside a card, with some of its width `taken`. */

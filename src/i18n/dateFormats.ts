@@ -15,6 +15,8 @@ export interface DateFormats {
   weekday: (day: Day) => string;
   month: (day: Day) => string;
   range: (range: DayRange) => string;
+  /** Without the year, where the range lies in the present one. */
+  briefRange: (range: DayRange) => string;
   time: (date: string) => string;
   /** Exactly midnight stands for a date without a time, and is left out. */
   dateTime: (date: string) => string;
@@ -31,16 +33,22 @@ export function dateFormatsFor(language: Language, thisYear: string): DateFormat
   const withTime = (date: string, pattern: string): string =>
     write(date, pattern) + (date.includes('T00:00:00') ? '' : `${COMMAS[language]} ${time(date)}`);
 
-  function range({ from, to }: DayRange): string {
-    if (from === to) return day(to);
+  function rangeEnding({ from, to }: DayRange, lastPattern: string): string {
+    const last = write(to, lastPattern);
+    if (from === to) return last;
     const sharesYear = from.slice(0, 4) === to.slice(0, 4);
     const sharesMonth = from.slice(0, 7) === to.slice(0, 7);
-    return `${write(from, sharesMonth ? 'd' : sharesYear ? 'd MMM' : 'd MMM yyyy')} – ${day(to)}`;
+    return `${write(from, sharesMonth ? 'd' : sharesYear ? 'd MMM' : 'd MMM yyyy')} – ${last}`;
   }
 
   return {
     day,
-    range,
+    range: (range) => rangeEnding(range, 'd MMM yyyy'),
+    briefRange: (range) =>
+      rangeEnding(
+        range,
+        range.from.startsWith(thisYear) && range.to.startsWith(thisYear) ? 'd MMM' : 'd MMM yyyy',
+      ),
     time,
     spokenDay: (value) => write(value, 'd MMMM yyyy'),
     dayOfMonth: (value) => write(value, 'd'),

@@ -6,17 +6,18 @@ import { Banner } from '../components/feedback/Banner';
 import { Screen } from '../components/layout/Screen';
 import { ScrollPage } from '../components/layout/ScrollPage';
 import { AccountCard } from '../components/settings/AccountCard';
-import { AppearanceChoice } from '../components/settings/AppearanceChoice';
+import { AppearancePreview } from '../components/settings/AppearancePreview';
 import { ChoiceGroup } from '../components/settings/ChoiceGroup';
 import { LogOutButton } from '../components/settings/LogOutButton';
 import { useTranslate } from '../hooks/useLocale';
 import { LANGUAGE_NAMES, LANGUAGES } from '../i18n/languages';
 import { chooseDefaultPeriod } from '../state/filters';
-import { chooseLanguage, usePreferences } from '../state/preferences';
+import { chooseLanguage, savePreferences, usePreferences } from '../state/preferences';
+import { APPEARANCES } from '../styles/appearance';
 
 export function Settings(): ReactElement {
   const t = useTranslate();
-  const { language, defaultPeriod, saveFailed } = usePreferences();
+  const { appearance, language, defaultPeriod, saveFailed } = usePreferences();
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
   return (
@@ -24,7 +25,13 @@ export function Settings(): ReactElement {
       {saveFailed && <Banner flush message={t('saveFailed')} />}
       <ScrollPage ref={page}>
         <AccountCard />
-        <AppearanceChoice />
+        <ChoiceGroup
+          title={t('appearance')}
+          choices={APPEARANCES.map((value) => ({ value, label: t(value) }))}
+          chosen={appearance}
+          onChoose={(value) => savePreferences({ appearance: value })}
+          Preview={AppearancePreview}
+        />
         <ChoiceGroup
           title={t('language')}
           choices={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}

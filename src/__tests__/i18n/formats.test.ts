@@ -51,6 +51,15 @@ test("a time that the phone's own clock skips is shown as written", () => {
   expect(dateFormatsFor('ar', '2027').briefDateTime('2026-03-08T02:30:00+03:00')).toBe('٨ مارس ٢٠٢٦، ٠٢:٣٠');
 });
 
+test.each([
+  ['2026-04-01', '2026-04-30', '1 – 30 Apr'],
+  ['2026-04-15', '2026-04-15', '15 Apr'],
+  ['2025-04-01', '2025-04-30', '1 – 30 Apr 2025'],
+  ['2025-12-28', '2026-01-03', '28 Dec 2025 – 3 Jan 2026'],
+])('in 2026, %s to %s is briefly %s', (from, to, text) =>
+  expect(dateFormatsFor('en', '2026').briefRange({ from, to })).toBe(text),
+);
+
 test('Arabic counts take the right plural', () => {
   const days = [1, 2, 3, 11, 100, 103].map((count) => TRANSLATORS.ar('dayCount', { count }));
   expect(days).toEqual(['يوم واحد', 'يومان', '٣ أيام', '١١ يومًا', '١٠٠ يوم', '١٠٣ أيام']);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import * as app from '../support/app';
 import { device, server } from '../support/device';
 
@@ -36,6 +37,16 @@ test('a logout before the upgrade has reached the server removes the old token t
   await app.tap('Log out');
   await app.confirmLogOut();
   expect(device.keychain).toEqual({});
+});
+
+test('VoiceOver hears of a lost connection once, however many tabs were visited', async () => {
+  await app.startAs('owner', 'Invoices');
+  await app.openTab('Payments');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await app.setOnline(false);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[OFFLINE]] : [],
+  );
 });
 
 describe('a return to the app while the phone says that it is offline', () => {

@@ -8,6 +8,7 @@ import type { TypeVariant } from '../../styles/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeVariant;
+  /** A `detail` is the quieter colour unless it says otherwise. */
   color?: ColorRole;
   centered?: boolean;
   maxSize?: number;
@@ -15,8 +16,9 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText(props: AppTextProps): ReactElement {
-  const { variant = 'body', color = 'onSurface', centered, maxSize, style, ...text } = props;
-  const look = { color: useAppTheme().colors[color], maxWidth: '100%' } as const;
+  const { variant = 'body', color, centered, maxSize, style, ...text } = props;
+  const role = color ?? (variant === 'detail' ? 'onSurfaceVariant' : 'onSurface');
+  const look = { color: useAppTheme().colors[role], maxWidth: '100%' } as const;
   const type = useTextStyle(variant, maxSize);
   return (
     <Text

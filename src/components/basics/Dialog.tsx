@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal, Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Divider, Modal, Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
 import { useTranslate } from '../../hooks/useLocale';
+import { useCramped } from '../../hooks/useRoom';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { BORDER, RADIUS, SPACE } from '../../styles/layout';
 import { MAX_SIZE } from '../../styles/typography';
@@ -28,6 +29,7 @@ export function Dialog({ title, onDismiss, children, actions, wide }: DialogProp
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const holdFocus = useDialogFocus(onDismiss);
+  const cramped = useCramped();
   const titleStyle = useTextStyle('title', MAX_SIZE.title);
   // Numbers, because on iOS Paper splits a style over two views.
   const width = Math.min(MAX_WIDTH, window.width - 2 * (wide ? SPACE.xs : SPACE.lg));
@@ -54,6 +56,7 @@ export function Dialog({ title, onDismiss, children, actions, wide }: DialogProp
             </PaperDialog.Title>
             {children}
           </ScrollView>
+          {cramped && <Divider bold />}
           <PaperDialog.Actions style={styles.actions}>
             <View style={styles.buttons}>{actions}</View>
           </PaperDialog.Actions>

@@ -7,7 +7,7 @@ export const FACT = { accessible: true, testID: 'fact', style: { paddingVertical
 
 export function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <SplitLine {...FACT}>
+    <SplitLine {...FACT} style={[FACT.style, { alignItems: 'flex-start' }]}>
       <AppText color="onSurfaceVariant">{label}</AppText>
       <AppText>{value}</AppText>
     </SplitLine>

@@ -25,7 +25,7 @@ export function RadioRow({ label, detail, checked, onPress, preview }: RadioRowP
       role="radio"
       aria-checked={checked}
       onPress={onPress}
-      frame={preview ? styles.rounded : undefined}
+      frame={preview ? styles.tileFrame : undefined}
       style={preview ? styles.tile : styles.row}
     >
       {preview}
@@ -37,11 +37,7 @@ export function RadioRow({ label, detail, checked, onPress, preview }: RadioRowP
         />
         <View style={styles.words}>
           <AppText>{label}</AppText>
-          {detail && (
-            <AppText variant="detail" color="onSurfaceVariant">
-              {detail}
-            </AppText>
-          )}
+          {detail && <AppText variant="detail">{detail}</AppText>}
         </View>
       </View>
     </Touchable>
@@ -56,7 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   tile: { gap: SPACE.sm, padding: SPACE.xs },
-  rounded: { borderRadius: RADIUS.card },
+  tileFrame: { flex: 1, borderRadius: RADIUS.card },
   line: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 });

@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps): Re
       <AppText variant="strong" centered>
         {title}
       </AppText>
-      <AppText variant="detail" color="onSurfaceVariant" centered style={styles.hint}>
+      <AppText variant="detail" centered style={styles.hint}>
         {hint}
       </AppText>
       {children}

@@ -4,7 +4,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import type { Notice } from '../../hooks/useNotice';
 import { useOnline } from '../../hooks/useOnline';
-import { useCramped } from '../../hooks/useRoom';
+import { useNarrow } from '../../hooks/useRoom';
 import { RADIUS, SPACE } from '../../styles/layout';
 import { Banner } from './Banner';
 import { RetryButton } from './RetryButton';
@@ -17,7 +17,7 @@ export function NoticeSlot({ notice }: { notice?: Notice | null }): ReactElement
   const { briefDateTime } = useFormats();
   const online = useOnline();
   const { colors } = useAppTheme();
-  const stale = t(useCramped() ? 'staleBrief' : 'stale');
+  const stale = t(useNarrow() ? 'staleBrief' : 'stale');
   switch (notice?.kind) {
     case undefined:
       return online ? null : <Banner {...SLOT} icon="wifi-off" message={t('offline')} />;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslate } from '../../hooks/useLocale';
-import { useCramped } from '../../hooks/useRoom';
+import { useNarrow } from '../../hooks/useRoom';
 import { TOUCH_TARGET } from '../../styles/layout';
 import { Button } from '../basics/Button';
 import { IconButton } from '../basics/IconButton';
@@ -16,7 +16,7 @@ interface RetryButtonProps {
 export function RetryButton({ onPress, retrying, inNotice }: RetryButtonProps): ReactElement {
   const t = useTranslate();
   const { colors } = useAppTheme();
-  const brief = useCramped() && inNotice;
+  const brief = useNarrow() && inNotice;
   if (retrying) {
     const color = inNotice ? colors.onNotice : colors.primary;
     return (

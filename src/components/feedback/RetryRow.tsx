@@ -10,8 +10,8 @@ import { RetryButton } from './RetryButton';
 export function RetryRow({ onRetry, retrying }: { onRetry: () => void; retrying?: boolean }): ReactElement {
   const t = useTranslate();
   return (
-    <Card style={{ marginBottom: SPACE.sm }}>
-      <SplitLine>
+    <Card>
+      <SplitLine style={{ rowGap: SPACE.sm }}>
         <LiveText role="alert" variant="strong" color="error">
           {t('loadFailed')}
         </LiveText>

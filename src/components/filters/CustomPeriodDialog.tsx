@@ -49,9 +49,7 @@ export function CustomPeriodDialog({ initial, onApply, onDismiss }: CustomPeriod
           frame={styles.frame}
           style={styles.end}
         >
-          <AppText variant="detail" color="onSurfaceVariant">
-            {t(end)}
-          </AppText>
+          <AppText variant="detail">{t(end)}</AppText>
           <AppText variant={end === next ? 'strong' : 'body'}>{formats.day(range[end])}</AppText>
         </Touchable>
       ))}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../domain/queries';
 import { useTranslate } from '../../hooks/useLocale';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useNarrow } from '../../hooks/useRoom';
 import {
   filterList,
   type InvoiceFilters,
@@ -19,9 +18,6 @@ import { Pill, PillRow } from './Pill';
 
 const STATUS_OPTIONS = ['anyStatus', ...(Object.keys(STATUS_FILTERS) as StatusFilter[])] as const;
 
-/** On a narrower screen, or with larger text, the search box's full prompt would be cut off. */
-const FULL_PROMPT_WIDTH = 340;
-
 const filter = (change: InvoiceFilters): void => filterList('invoices', change);
 
 export function InvoiceFilterBar(): ReactElement {
@@ -32,14 +28,14 @@ export function InvoiceFilterBar(): ReactElement {
     hasReturns = false,
     allDates = false,
   } = useFilters(({ invoices }) => invoices);
-  const roomy = useWindowDimensions().width / useTextScale() >= FULL_PROMPT_WIDTH;
+  const narrow = useNarrow();
   return (
     <>
       <Input
         rounded
         icon="magnify"
         name={t('searchInvoices')}
-        placeholder={t(roomy ? 'searchInvoices' : 'search')}
+        placeholder={t(narrow ? 'search' : 'searchInvoices')}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
         value={search}

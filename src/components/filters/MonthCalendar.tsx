@@ -82,14 +82,7 @@ export function MonthCalendar({ month, onMonthChange, range, onPick }: MonthCale
       </View>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((day) => (
-          <AppText
-            key={day}
-            variant="detail"
-            color="onSurfaceVariant"
-            centered
-            maxSize={MAX_SIZE.day}
-            style={styles.cell}
-          >
+          <AppText key={day} variant="detail" centered maxSize={MAX_SIZE.day} style={styles.cell}>
             {formats.weekday(day)}
           </AppText>
         ))}

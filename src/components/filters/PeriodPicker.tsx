@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type Preset, presetRange, PRESETS } from '../../../domain/period';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { usePeriod, useWeekStart } from '../../hooks/usePeriod';
 import { choosePeriod, type PeriodChoice, useFilters } from '../../state/filters';
 import type { Choice } from '../basics/RadioRow';
-import { SplitLine } from '../basics/SplitLine';
 import { CustomPeriodDialog } from './CustomPeriodDialog';
 import { OptionList } from './OptionList';
 import { PeriodArrows } from './PeriodArrows';
@@ -55,7 +55,7 @@ export function PeriodPicker({ allDates }: PeriodPickerProps): ReactElement {
 
   return (
     <>
-      <SplitLine style={value !== 'allDates' && { width: '100%' }}>
+      <View style={value !== 'allDates' && styles.line}>
         <PickerPill
           name={t('period')}
           icon="calendar-outline"
@@ -72,10 +72,20 @@ export function PeriodPicker({ allDates }: PeriodPickerProps): ReactElement {
           )}
         </PickerPill>
         {value !== 'allDates' && <PeriodArrows />}
-      </SplitLine>
+      </View>
       {customizing && (
         <CustomPeriodDialog initial={range} onApply={apply} onDismiss={() => setCustomizing(false)} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+  },
+});

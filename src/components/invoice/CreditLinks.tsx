@@ -31,9 +31,7 @@ export function CreditedInvoiceLine({ number }: { number: string }): ReactElemen
     <View style={styles.line}>
       <View style={styles.words}>
         <AppText variant="strong">{code(number)}</AppText>
-        <AppText variant="detail" color="onSurfaceVariant">
-          {t('settledThere')}
-        </AppText>
+        <AppText variant="detail">{t('settledThere')}</AppText>
       </View>
       <Icon name="chevron-right" />
     </View>

@@ -31,7 +31,7 @@ export function InvoiceHeading({ invoice, numbered }: InvoiceHeadingProps): Reac
         <StatusChips invoice={invoice} />
       </SplitLine>
       {numbered && <AppText variant="label">{code(invoice.number)}</AppText>}
-      <AppText variant="detail" color="onSurfaceVariant">
+      <AppText variant="detail">
         {line(dateTime(invoice.date), cashier && t('cashier', { name: cashier }))}
       </AppText>
       <CardDivider />

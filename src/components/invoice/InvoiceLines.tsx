@@ -21,9 +21,7 @@ function Entry({ detail, ...line }: { label: string; amount: string; detail: str
   return (
     <>
       <AmountLine look="entry" {...line} />
-      <AppText variant="detail" color="onSurfaceVariant">
-        {detail}
-      </AppText>
+      <AppText variant="detail">{detail}</AppText>
     </>
   );
 }
@@ -42,11 +40,9 @@ export function ItemLine({ item }: { item: InvoiceItem }): ReactElement {
   return (
     <>
       <AmountLine look="entry" label={name(item.name) || t('item')} amount={money(item.lineTotal)} />
-      <Figure variant="detail" color="onSurfaceVariant">
-        {line(times(item.qty, item.unitPrice), ...discount, tax)}
-      </Figure>
+      <Figure variant="detail">{line(times(item.qty, item.unitPrice), ...discount, tax)}</Figure>
       {seesCosts && (
-        <Figure variant="detail" color="onSurfaceVariant">
+        <Figure variant="detail">
           {t('unitCost', { amount: item.unitCost === null ? UNKNOWN : price(item.unitCost) })}
         </Figure>
       )}

@@ -19,7 +19,7 @@ export function RecentHeading({ asOf }: { asOf: string | null | undefined }): Re
         {t('recentInvoices')}
       </AppText>
       {asOf !== undefined && (
-        <AppText testID="as-of" variant="detail" color="onSurfaceVariant">
+        <AppText testID="as-of" variant="detail">
           {asOf === null ? t('neverReported') : reported(asOf)}
         </AppText>
       )}

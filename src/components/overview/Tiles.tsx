@@ -50,7 +50,7 @@ export function Tiles({ summary }: { summary: Summary | undefined }): ReactEleme
             <Card aria-label={name} onPress={() => open.behindTile(list)} style={paired && styles.level}>
               <View style={[styles.line, styles.top]}>
                 <Icon name={icon} size={16} />
-                <AppText variant="detail" color="onSurfaceVariant" maxSize={maxSize} style={styles.label}>
+                <AppText variant="detail" maxSize={maxSize} style={styles.label}>
                   {t(field)}
                 </AppText>
               </View>

@@ -19,9 +19,7 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
         <CardDivider />
         <AmountLine look="headline" label={t('amount')} amount={money(expense.amount)} />
         <AmountLine label={t('tax')} amount={money(expense.tax)} />
-        <AppText variant="detail" color="onSurfaceVariant">
-          {t('includesTax')}
-        </AppText>
+        <AppText variant="detail">{t('includesTax')}</AppText>
       </Card>
       <SectionTitle>{t('details')}</SectionTitle>
       <Card>

@@ -11,7 +11,9 @@ export function OtherDates({ count }: { count: number }): ReactElement {
   return (
     <Card onPress={() => filterList('invoices', { allDates: true })}>
       <SplitLine>
-        <AppText variant="detail">{t('onOtherDates', { count })}</AppText>
+        <AppText variant="detail" color="onSurface">
+          {t('onOtherDates', { count })}
+        </AppText>
         <AppText variant="label" color="primary">
           {t('showAllDates')}
         </AppText>

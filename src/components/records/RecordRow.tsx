@@ -22,9 +22,7 @@ export function RecordRow({ title, amount, detail, chips, debt, onPress }: Recor
     <Card testID="record" onPress={onPress} style={styles.row}>
       <AmountLine look="record" label={title} amount={amount} />
       <SplitLine style={styles.detail}>
-        <AppText variant="detail" color="onSurfaceVariant">
-          {detail}
-        </AppText>
+        <AppText variant="detail">{detail}</AppText>
         {chips}
       </SplitLine>
       {debt && (

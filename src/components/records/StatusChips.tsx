@@ -42,7 +42,13 @@ export function StatusChips({ invoice }: { invoice: InvoiceSummary }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, maxWidth: '100%' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,15 +28,9 @@ function Miniature({ scheme, x, width }: { scheme: Scheme; x: number; width: num
   );
 }
 
-export function AppearancePreview({
-  appearance,
-  chosen,
-}: {
-  appearance: Appearance;
-  chosen: boolean;
-}): ReactElement {
+export function AppearancePreview({ value, chosen }: { value: Appearance; chosen: boolean }): ReactElement {
   const { colors } = useAppTheme();
-  const schemes: Scheme[] = appearance === 'system' ? ['light', 'dark'] : [appearance];
+  const schemes: Scheme[] = value === 'system' ? ['light', 'dark'] : [value];
   const width = WIDTH / schemes.length;
   return (
     <View aria-hidden style={[styles.ring, { borderColor: chosen ? colors.primary : CLEAR }]}>

@@ -36,5 +36,5 @@ export function LogOutButton(): ReactElement {
 
 const styles = StyleSheet.create({
   place: { marginTop: SPACE.xl },
-  consequence: { paddingHorizontal: SPACE.lg },
+  consequence: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -39,7 +39,6 @@ export function FormPage({ top, children, error, button }: FormPageProps): React
         bounces={false}
       >
         {!typing && top}
-        <NoticeSlot />
         <View style={styles.fields}>
           {children}
           {error && (
@@ -49,6 +48,8 @@ export function FormPage({ top, children, error, button }: FormPageProps): React
           )}
         </View>
       </ScrollView>
+      {/* Beside the button that it disables, so that it cannot be scrolled away. */}
+      <NoticeSlot />
       <View style={[styles.footer, !typing && { marginBottom: insets.bottom }]}>{button}</View>
     </KeyboardAvoidingView>
   );
