@@ -9,6 +9,8 @@ export interface Remote<Data> {
   asOf?: string | null;
   /** The store has changed since `data` was loaded. */
   outdated?: boolean;
+  /** `data` is outdated, or old enough that it is being asked for again. */
+  updating?: boolean;
   /** The gap is `failed`, and another try is under way. */
   retrying?: boolean;
   reload: () => Promise<unknown>;

@@ -29,5 +29,5 @@ export function useNotice(parts: Remote<unknown>[], lastDay?: Day): Notice | nul
   if (!online) return { kind: 'offline', showsData: shown.length > 0 };
   if (failed.length > 0) return { kind: 'failed', retrying: failed.some(({ retrying }) => retrying), retry };
   if (since) return { kind: 'noUpdate', since };
-  return shown.some(({ outdated }) => outdated) ? { kind: 'updating' } : null;
+  return shown.some(({ updating }) => updating) ? { kind: 'updating' } : null;
 }

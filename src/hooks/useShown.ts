@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Permission } from '../../domain/permissions';
 import { failureOf } from '../api/ApiClient';
-import { renewQuietly } from '../state/auth';
+import { renewIfStale, renewQuietly } from '../state/auth';
 import { holds } from '../state/permissions';
 import type { Reply } from '../state/read';
 import { useRevision } from '../state/revision';
@@ -31,9 +31,10 @@ interface Loaded<Data> extends Pick<Remote<Data>, 'data' | 'reload'> {
 
 /** What a query has to show. In view, it is reloaded in place once the store has a newer revision. */
 export function useShown<Data>(
-  { fetchStatus, refetch, data: cached }: Pick<UseQueryResult, 'fetchStatus' | 'refetch' | 'data'>,
+  query: Pick<UseQueryResult, 'data' | 'fetchStatus' | 'isRefetching' | 'isStale' | 'refetch'>,
   { needs, inView, replies, data, error, reload }: Loaded<Data>,
 ): Remote<Data> {
+  const { fetchStatus, refetch, data: cached } = query;
   const online = useOnline();
   const permitted = usePermission(needs);
   const outdated = useRevision(({ revision }) => replies.some((reply) => reply.revision !== revision));
@@ -43,13 +44,18 @@ export function useShown<Data>(
     if (due) void refetch({ cancelRefetch: false });
   }, [due, cached, refetch]);
 
+  // Without the permission there is nothing to ask but whether it has been granted since.
+  useEffect(() => {
+    if (inView && !permitted && online) renewIfStale();
+  }, [inView, permitted, online]);
+
   const failure = failureOf(error);
-  // Without the permission, a reload asks whether it has been granted since.
   if (!permitted) return { data: undefined, gap: 'denied', reload: renewQuietly };
   if (failure === 'no_permission') return { data: undefined, gap: 'denied', reload };
   if (failure === 'not_found') return { data: undefined, gap: 'missing', reload };
 
-  const shown = { data, asOf: replies[0]?.asOf, outdated, reload };
+  const updating = outdated || (query.isRefetching && query.isStale);
+  const shown = { data, asOf: replies[0]?.asOf, outdated, updating, reload };
   // Offline, the notice says what is wrong, and a Retry button could not help.
   if (error && online) return { ...shown, gap: 'failed', retrying: fetchStatus !== 'idle' };
   if (data === undefined) return { ...shown, gap: online ? 'loading' : 'offline' };

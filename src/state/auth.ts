@@ -6,7 +6,7 @@ import { api } from './api';
 import { Backoff, mayPass } from './Backoff';
 import { resetFilters, syncToday } from './filters';
 import { permissionsListener } from './permissions';
-import { forgetQueries } from './queryClient';
+import { forgetQueries, FRESH_FOR_MS } from './queryClient';
 import { forgetRevision, useRevision } from './revision';
 import { type Ending, ENDINGS, useSession } from './session';
 import { readToken, writeToken } from './tokenStore';
@@ -17,6 +17,7 @@ const RENEW_EARLY_MS = 2 * MINUTE_MS;
 export interface SignIn {
   token: string;
   readonly ended: AbortController;
+  /** When the session last came from the server, and when it is next due. */
   renewedAt: number;
   renewAt: number;
   /** The store's revision that the session's settings are at least as new as. */
@@ -111,6 +112,10 @@ export function renew(signIn: SignIn): Promise<void> {
 /** For renewals that nobody waits on: the next request meets the same trouble, and shows it. */
 export async function renewQuietly(): Promise<void> {
   if (current) await renew(current).catch(() => {});
+}
+
+export function renewIfStale(): void {
+  if (current && Date.now() - current.renewedAt > FRESH_FOR_MS) void renewQuietly();
 }
 
 export async function signInWith(credentials: Credentials): Promise<void> {

@@ -1,6 +1,9 @@
 import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import { Backoff, mayPass } from './Backoff';
 
+/** A screen that comes into view asks again for anything older. */
+export const FRESH_FOR_MS = 30_000;
+
 const backoff = new Backoff(() => retryInView(mayPass));
 const failing = new WeakSet<object>();
 
@@ -19,7 +22,7 @@ const queryCache = new QueryCache({
 export const queryClient = new QueryClient({
   queryCache,
   // A failure shows at once, rather than after repeats. A reply is kept until the store changes, for use offline.
-  defaultOptions: { queries: { retry: false, staleTime: 30_000, gcTime: Infinity } },
+  defaultOptions: { queries: { retry: false, staleTime: FRESH_FOR_MS, gcTime: Infinity } },
 });
 
 function failedInView(worthRetrying: (error: unknown) => boolean): Query[] {

@@ -87,6 +87,17 @@ test('an invoice opened from "Still owed", and since paid, is gone on going back
   expect(app.loadedIds()).toEqual(['1044']);
 });
 
+test("another tab's outdated row does not stand in for an invoice that is loading", async () => {
+  await app.startAs();
+  server.load(busyHour);
+  await visit('Payments');
+  server.delayNext('invoice', 1000);
+  await app.openRow('INV-1042');
+  expect(app.textsOf('headline')).toEqual([]);
+  await app.wait(1000);
+  expect(app.textsOf('headline')).toEqual(['Remaining|$0.00']);
+});
+
 test('a reply from before an import, arriving late, is asked for again and undoes nothing', async () => {
   await app.startAs();
   server.delayNext('invoices', 5000);
@@ -107,7 +118,12 @@ test('a next page of a new revision reloads those before it, and no row is repea
       { invoices: [invoice('1042', '2026-03-10T11:00:00', 100)], deleted: { invoices: ['1043'] } },
     ),
   );
-  for (let page = 0; page < 2; page++) await app.scrollTo(-1);
+  server.delayNext('invoices', 0);
+  server.delayNext('invoices', 1000);
+  await app.scrollTo(-1);
+  expect(app.loadedIds()).toHaveLength(25);
+  await app.wait(1000);
+  await app.scrollTo(-1);
   expect([app.loadedIds().length, new Set(app.loadedIds()).size, app.loadedIds()[0]]).toEqual([
     66,
     66,
@@ -144,6 +160,37 @@ test('a permission taken away shows after 31 s and a change of tab, and a detail
   await visit('Overview');
   expect(screen.getByText(NO_PERMISSION)).toBeVisible();
   expect(screen.queryByText(/1042|Layla/)).toBeNull();
+});
+
+test('a permission granted shows after 31 s and a change of tab', async () => {
+  await app.startAs('manager');
+  server.user('manager').permissions.push('view_expenses');
+  await visit('Expenses', 'Settings');
+  expect(server.asked('refresh')).toEqual([]);
+  await app.wait(31_000);
+  await visit('Expenses');
+  expect(app.rows()).toHaveLength(7);
+});
+
+test.each([
+  ['the app', () => app.wait(40 * 60_000).then(() => app.goAway(() => {}))],
+  [
+    'the network',
+    () =>
+      app
+        .setOnline(false)
+        .then(() => app.wait(40 * 60_000))
+        .then(() => app.setOnline(true)),
+  ],
+])('when %s comes back, old figures are marked until a slow server has answered', async (_, comeBack) => {
+  await app.startAs();
+  server.load(busyHour);
+  server.delayNext('summary', 10_000);
+  server.delayNext('invoices', 10_000);
+  await comeBack();
+  expect([app.tiles()[1], screen.queryAllByTestId('updating').length]).toEqual(['$450.00', 1]);
+  await app.wait(10_000);
+  expect([app.tiles()[1], screen.queryByTestId('updating')]).toEqual(['$850.00', null]);
 });
 
 test('a corrected currency comes with the figures, never after them', async () => {
@@ -197,6 +244,16 @@ test('a list that was filtered and cleared scrolls to its last row', async () =>
   await app.pick('Method', 'Any method');
   for (let page = 0; page < 3; page++) await app.scrollTo(-1);
   expect([app.loadedIds().length, app.listTotals()]).toEqual([76, expect.stringContaining('76 payments')]);
+});
+
+test('a list that was scrolled, filtered and cleared is asked for from its first page alone', async () => {
+  await openAllInvoices();
+  await app.scrollTo(-1);
+  await app.pick('Status', 'Still owed');
+  await app.wait(31_000);
+  server.calls = [];
+  await app.pick('Status', 'Any status');
+  expect([app.loadedIds().length, server.asked('invoices')]).toEqual([25, [{ limit: 25 }]]);
 });
 
 test('offline, the loaded rows return when a search is cleared after 6 minutes', async () => {
