@@ -5,8 +5,9 @@ import { expense, invoice, payment, storeFile, user } from '../server/__tests__/
 import { expect, testWithOwnShop as test } from './support/fixtures';
 import { everyRow, refresh } from './support/reading';
 
-const SEEDS = [1, 2, 3];
-const STEPS = 20;
+/** Each walk's seed, by the tab that it starts on. Together they reach searches, statuses, methods and All dates. */
+const SEEDS = { invoices: 68, payments: 2, expenses: 3 };
+const STEPS = 16;
 const SHOP = { tin: '8642' };
 
 const PERIODS = {
@@ -105,20 +106,29 @@ class Walk {
       await this.import(this.pick([1, 3]));
       await refresh(phone);
     };
+    const importUnnoticed = async () => {
+      await this.import(1);
+      await phone.page.clock.fastForward(31_000);
+      await changeTab();
+    };
     const changeMethod = set('method', ['Cash', 'Card', 'Any method'], (name) =>
       phone.choose('method', name),
+    );
+    const search = set('search', ['nour', 'nour h', 'cedar', 'nobody', ''], (text) =>
+      phone.field('searchInvoices').fill(text),
     );
     const own = {
       overview: [changeTab],
       invoices: [
         set('status', Object.keys(STATUSES), (name) => phone.choose('status', new RegExp(`^${name}`))),
-        set('search', ['nour', 'cedar', 'nobody', ''], (text) => phone.field('searchInvoices').fill(text)),
+        search,
+        search,
         set('allDates', [true], () => phone.choose('period', 'All dates')),
       ],
       payments: [changeMethod, changeMethod],
       expenses: [changeMethod, changeMethod],
     };
-    await this.pick([changeTab, changeTab, changePeriod, importAndRefresh, ...own[this.tab]])();
+    await this.pick([changeTab, changePeriod, importAndRefresh, importUnnoticed, ...own[this.tab]])();
   }
 
   async check() {
@@ -143,8 +153,8 @@ class Walk {
   }
 }
 
-for (const seed of SEEDS) {
-  test(`walk ${seed}: each list has as many rows as its count says, and no two tabs disagree`, async ({
+for (const [firstTab, seed] of Object.entries(SEEDS)) {
+  test(`a walk from ${firstTab}: each list has as many rows as its count says, and no two tabs disagree`, async ({
     phone,
     shop,
   }) => {
@@ -153,6 +163,7 @@ for (const seed of SEEDS) {
     await walk.import(70);
     await phone.open();
     await phone.signIn('owner', SHOP.tin);
+    await phone.tab((walk.tab = firstTab));
     for (let step = 1; step <= STEPS; step++) {
       await walk.step();
       await test.step(`step ${step}: ${walk.tab}, ${walk.period}, ${JSON.stringify(walk.filters[walk.tab])}`, () =>

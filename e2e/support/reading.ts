@@ -31,8 +31,11 @@ export async function everyRow(phone, expected) {
       const { top, bottom } = page.getBoundingClientRect();
       const boxes = rows.map((row) => row.getBoundingClientRect());
       const atEnd = page.scrollTop + page.clientHeight >= page.scrollHeight - 1;
-      // No further than the last mounted row, so that none is jumped over.
-      if (boxes.some((box) => box.bottom > top && box.top < bottom)) page.scrollTop += boxes.at(-1).top - top;
+      // No further than the rows that follow on from those in view, so that none is jumped over.
+      const first = boxes.findIndex((box) => box.bottom > top && box.top < bottom);
+      const run = first < 0 ? [] : boxes.slice(first);
+      const last = run.find((box, index) => !run[index + 1] || run[index + 1].top > box.bottom + 40);
+      if (last && last.top > top) page.scrollTop += last.top - top;
       return { rows: rows.map((row) => row.innerText.replace(/[\u2066-\u2069]/g, '')), atEnd };
     });
     for (const row of rows) seen.add(row);

@@ -117,6 +117,19 @@ test("store 1234's slow reply, arriving after a sign-in to 5678, is never shown"
   expect(app.textOf(screen.root)).toBe(shown);
 });
 
+test("a silent store's reply, arriving after logout, leaves no notice for the next store", async () => {
+  server.store().reportedAt = Date.now() - 48 * 60 * MINUTE;
+  await app.start();
+  server.delayNext('summary', 5000);
+  await app.signIn('teller');
+  await app.logOut();
+  await app.wait(5000);
+  server.delayNext('summary', 5000);
+  server.delayNext('invoices', 5000);
+  await app.signIn('owner', '5678');
+  expect([app.tabs().length, app.textsOf('notice')]).toEqual([5, []]);
+});
+
 describe('a permission taken away', () => {
   const everythingHeld = () =>
     app.textOf(screen.root) +
