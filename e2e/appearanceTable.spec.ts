@@ -1,3 +1,4 @@
+import { NOW } from '../server/__tests__/support/stores';
 import { LANGUAGES } from '../src/i18n/languages';
 import { audit, clippedTexts, findPlantedFaintText } from './support/audit';
 import { expect, test } from './support/fixtures';
@@ -16,10 +17,9 @@ for (const [state, reach] of Object.entries(STATES)) {
     page,
   }) => {
     test.slow();
-    let opened = false;
+    await page.clock.install({ time: NOW });
     async function show(preferences, look) {
-      await (opened ? phone.reinstall(preferences) : phone.open({ preferences }));
-      opened = true;
+      await phone.reinstall(preferences);
       await reach(phone);
       await picture(page, `${preferences.language} ${look} ${state}`);
     }

@@ -131,7 +131,6 @@ test("at 360 points with 130% text, the appearances line up, and Retry leaves a 
 
 test('at 200%, Sign-in keeps in view why its button is disabled offline', async ({ phone, page }) => {
   await enlargeText(page);
-  await phone.open();
   await STATES['sign-in offline'](phone);
   await expect(phone.text('offline')).toBeInViewport({ ratio: 1 });
 });

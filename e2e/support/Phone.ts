@@ -33,7 +33,7 @@ export class Phone {
     await this.page.goto(this.address);
   }
 
-  /** Starts again as a new install with these preferences. The page is kept, since its second load is far cheaper. */
+  /** Leaves a new install with these preferences, not yet launched. The page is kept, since its second load is far cheaper. */
   async reinstall(preferences) {
     this.language = preferences.language;
     await this.page.mouse.move(0, 0);
@@ -46,7 +46,18 @@ export class Phone {
       localStorage.setItem('preferences', saved);
     }, JSON.stringify(preferences));
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
-    await this.page.goto(this.address);
+  }
+
+  launch() {
+    return this.page.goto(this.address);
+  }
+
+  /** Launches with the token that an earlier sign-in would have left, which costs far less than the form. */
+  async launchAs(who = 'owner', tin = '1234') {
+    const data = { tin, email: `${who}@example.com`, password: this.password };
+    const { idToken } = await (await this.page.request.post(`${this.address}/auth/login`, { data })).json();
+    await this.page.evaluate((token) => sessionStorage.setItem('token', token), idToken);
+    await this.launch();
   }
 
   /** The screen on top. Visited tabs stay in the page, hidden from assistive technology. */

@@ -8,8 +8,18 @@ const shows = (phone, key) => expect(phone.text(key)).toBeVisible();
 const hasRows = (phone) => expect(phone.rows.first()).toBeVisible();
 const isLoading = (phone) => expect(phone.page.getByRole('progressbar').first()).toBeVisible();
 
+async function signedIn(phone, who, tin) {
+  await phone.launchAs(who, tin);
+  await expect(phone.page.getByRole('tab')).toHaveCount(5);
+}
+
+async function onSignIn(phone, ...credentials) {
+  await phone.launch();
+  await phone.fill(...credentials);
+}
+
 async function onTab(phone, tab, who, tin) {
-  await phone.signIn(who, tin);
+  await signedIn(phone, who, tin);
   await phone.settled();
   if (tab !== 'overview') await phone.tab(tab);
 }
@@ -37,12 +47,6 @@ async function onCalendar(phone) {
   await phone.choose('period', phone.t('custom'));
 }
 
-async function onRelaunch(phone, trouble) {
-  await onList(phone, 'overview');
-  await trouble();
-  await phone.page.reload();
-}
-
 async function hold(phone, control) {
   await control.hover();
   await phone.page.mouse.down();
@@ -50,35 +54,42 @@ async function hold(phone, control) {
 }
 
 export const STATES = {
-  'sign-in': (phone) => expect(phone.button('signIn')).toBeDisabled(),
+  'sign-in': async (phone) => {
+    await phone.launch();
+    await expect(phone.button('signIn')).toBeDisabled();
+  },
   'sign-in with field errors': async (phone) => {
-    await phone.fill('123', 'not an', '');
+    await onSignIn(phone, '123', 'not an', '');
     await phone.field('tin').focus();
     await shows(phone, 'passwordInvalid');
   },
   'sign-in refused': async (phone) => {
+    await phone.launch();
     await phone.submit('9012');
     await shows(phone, 'mobileDisabled');
   },
   'sign-in with the button pressed': async (phone) => {
-    await phone.fill('1234');
+    await onSignIn(phone, '1234');
     await phone.button('showPassword').click();
     await hold(phone, phone.button('signIn'));
   },
   'sign-in offline': async (phone) => {
-    await phone.fill('1234');
+    await onSignIn(phone, '1234');
     await phone.setOffline(true);
   },
   'sign-in after the session ended': async (phone) => {
-    await onRelaunch(phone, () => phone.fail(/auth\/refresh/, 401, 'unauthorized'));
+    await phone.fail(/auth\/refresh/, 401, 'unauthorized');
+    await phone.launchAs();
     await shows(phone, 'sessionExpired');
   },
   'launch loading': async (phone) => {
-    await onRelaunch(phone, () => phone.stall(/auth\/refresh/));
+    await phone.stall(/auth\/refresh/);
+    await phone.launchAs();
     await isLoading(phone);
   },
   'launch failed': async (phone) => {
-    await onRelaunch(phone, () => phone.fail(/auth\/refresh/));
+    await phone.fail(/auth\/refresh/);
+    await phone.launchAs();
     await shows(phone, 'loadFailed');
   },
   overview: (phone) => onList(phone, 'overview', 'owner', FIGURES_TIN),
@@ -93,12 +104,12 @@ export const STATES = {
   },
   'overview loading': async (phone) => {
     await phone.stall();
-    await phone.signIn();
+    await signedIn(phone);
     await isLoading(phone);
   },
   'overview failed': async (phone) => {
     await phone.fail();
-    await phone.signIn();
+    await signedIn(phone);
     await shows(phone, 'loadFailed');
   },
   'overview after a failed refresh': async (phone) => {
@@ -177,12 +188,12 @@ export const STATES = {
     await phone.setOffline(true);
   },
   'invoice detail': async (phone) => {
-    await phone.signIn();
+    await signedIn(phone);
     await phone.findInvoice('1038');
     await shows(phone, 'returns');
   },
   'invoice detail owed to the customer': async (phone) => {
-    await phone.signIn('clerk');
+    await signedIn(phone, 'clerk');
     await phone.findInvoice('cedar');
     await shows(phone, 'owedToCustomer');
   },
