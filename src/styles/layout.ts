@@ -4,6 +4,7 @@ export const CARD_PADDING = SPACE.lg;
 export const RADIUS = { chip: 8, card: 12, dialog: 24, pill: 24 } as const;
 export const BORDER = 1;
 export const TOUCH_TARGET = 44;
+export const BUTTON_HEIGHT = 48;
 export const HEADER_HEIGHT = 56;
 export const TAB_BAR_HEIGHT = 64;
 /** On a tablet or a desktop, the content stays a readable column. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS, SPACE } from '../../styles/layout';
+import { BUTTON_HEIGHT, RADIUS, SPACE } from '../../styles/layout';
 import type { ColorRole } from '../../styles/palettes';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
-    minHeight: 48,
+    minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
   },

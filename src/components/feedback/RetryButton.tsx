@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslate } from '../../hooks/useLocale';
 import { useNarrow } from '../../hooks/useRoom';
-import { TOUCH_TARGET } from '../../styles/layout';
+import { BORDER, BUTTON_HEIGHT, TOUCH_TARGET } from '../../styles/layout';
 import { Button } from '../basics/Button';
 import { IconButton } from '../basics/IconButton';
 
@@ -25,13 +25,11 @@ export function RetryButton({ onPress, retrying, inNotice }: RetryButtonProps): 
         role="progressbar"
         aria-label={t('retrying')}
         color={color}
-        style={styles.progress}
+        // As tall as the button, so that nothing moves while it waits.
+        style={{ width: TOUCH_TARGET, height: brief ? TOUCH_TARGET : BUTTON_HEIGHT + 2 * BORDER }}
       />
     );
   }
   if (brief) return <IconButton icon="refresh" label={t('retry')} onPress={() => onPress()} />;
   return <Button kind={inNotice ? 'notice' : 'outlined'} label={t('retry')} onPress={() => onPress()} />;
 }
-
-// As tall as the button, so that nothing moves while it waits.
-const styles = StyleSheet.create({ progress: { width: TOUCH_TARGET, height: 50 } });
