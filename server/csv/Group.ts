@@ -5,7 +5,7 @@ import { instantOf, type WrittenDate } from '../importing/writtenDate';
 import { counted } from '../printable';
 import type { StoreClock } from '../StoreClock';
 import { CellReader } from './cells/CellReader';
-import { MAX_RECORDS } from './limits';
+import { MAX_GROUP_ROWS, ROWS_PER_RECORD } from './limits';
 import { Tally } from './Tally';
 
 const PROGRESS_EVERY_ROWS = 100_000;
@@ -31,14 +31,15 @@ export class Group {
   }
 
   countRecord(): void {
-    if (++this.records > MAX_RECORDS)
-      throw new Fault(
-        `One import takes at most ${MAX_RECORDS.toLocaleString('en')} invoices and expenses; import a shorter period at a time`,
-      );
+    this.records++;
   }
 
   countRow(fileName: string): void {
-    if (++this.rows % PROGRESS_EVERY_ROWS === 0)
+    if (++this.rows + this.records * ROWS_PER_RECORD > MAX_GROUP_ROWS)
+      throw new Fault(
+        `One import cannot take more than these first ${counted(this.rows, 'row')}, which end in ${fileName}; import a shorter period at a time`,
+      );
+    if (this.rows % PROGRESS_EVERY_ROWS === 0)
       console.error(`${counted(this.rows, 'row')} read, now in ${fileName}`);
   }
 }

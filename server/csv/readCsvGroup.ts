@@ -35,6 +35,8 @@ export async function readCsvGroup(
   const invoices = readInvoices(files, group);
   const expenses = readExpenses(files, group, force);
   group.faults.throwIfAny();
+  // The records point to their files until they are written, which needs the room.
+  for (const file of files) file.text = '';
 
   const ofKind = (kind: FileKind): CsvFile[] => files.filter((file) => file.kind === kind);
   const listOf = <Item>(kind: FileKind, { records, withdrawn }: DeliveredList<Item>): DeliveredList<Item> =>

@@ -1,5 +1,4 @@
 import { createReadStream, statSync } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { Fault, messageOf } from '../Fault';
 import { printable, quoted } from '../printable';
 
@@ -17,7 +16,9 @@ export interface SourceFile {
 export async function readSourceFile(path: string): Promise<SourceFile> {
   const name = printable(path);
   try {
-    const bytes = await buffer(createReadStream(path, { end: MAX_BYTES, highWaterMark: 1 << 20 }));
+    const bytes = Buffer.concat(
+      await createReadStream(path, { end: MAX_BYTES, highWaterMark: 1 << 20 }).toArray(),
+    );
     if (bytes.length > MAX_BYTES)
       throw new Error(`it is over ${MAX_MEGABYTES} MB; split a long history into several files`);
     return { name, bytes, modifiedAt: Math.floor(statSync(path).mtimeMs) };

@@ -4,6 +4,8 @@ import { type AmountCell, readAmount } from './readAmount';
 import { readDate, readTime } from './readDate';
 
 const REMEMBERED_CELLS = 30_000;
+/** From this length V8 keeps a cell as a view of the text around it, which only a copy lets go. */
+const SHORTEST_SLICE = 13;
 
 function cached<Value>(read: (cell: string) => Value): (cell: string) => Value {
   let known = new Map<string, Value>();
@@ -15,7 +17,8 @@ function cached<Value>(read: (cell: string) => Value): (cell: string) => Value {
     let value = known.get(cell);
     if (value === undefined) {
       if (known.size === REMEMBERED_CELLS) known = new Map();
-      known.set(cell, (value = read(cell)));
+      const copy = cell.length < SHORTEST_SLICE ? cell : Buffer.from(cell).toString();
+      known.set(copy, (value = read(copy)));
     }
     lastCell = cell;
     return (lastValue = value);

@@ -9,6 +9,8 @@ export interface AmountCell extends Cell<Exact, DecimalMark> {
 const NOT_AN_AMOUNT: AmountCell = { problem: 'is not an amount; write it like 1250.50' };
 const TOO_LARGE: AmountCell = { problem: 'is not under ten trillion' };
 
+/** Most amounts are like these, which need none of the slower patterns. */
+const SIMPLE = /^-?\d{1,13}(?:\.\d\d?)?$/;
 /** The digits with their marks, and what stands before and after. A point after a letter ends "Rs." */
 const PARTS = /^(\D*?)((?:(?<!\p{L})[.,٫])?\d(?:[\d.,٫٬' ]*\d)?(?:e[+-]?\d+)?)(\D*)$/iu;
 /** How spreadsheets write 0 in their accounting format. */
@@ -41,6 +43,8 @@ function cellOf(minus: string, digits: string, currencySign: string): AmountCell
 
 /** Reads an amount as people write it. Null for a blank cell. */
 export function readAmount(cell: string, signs: CurrencySigns): AmountCell | null {
+  const simple = SIMPLE.test(cell) ? parseExact(cell) : null;
+  if (simple !== null) return { value: simple, shows: cell.includes('.') ? 'point' : undefined };
   if (cell.trim().length > MAX_VALUE_LENGTH) return NOT_AN_AMOUNT;
   const text = plain(cell).replaceAll('’', "'");
   if (text === '') return null;

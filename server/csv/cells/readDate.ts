@@ -62,6 +62,8 @@ function withoutOrder(text: string, time: string): WrittenDate | null {
 /** Reads a date, with or without a time, as people write it. Null for a blank cell. */
 export function readDate(cell: string): DateCell | null {
   if (cell.trim().length > MAX_VALUE_LENGTH) return NOT_A_DATE;
+  const iso = parseIsoDate(cell);
+  if (iso && inKeptYears(iso)) return { value: iso };
   const text = plain(cell).toLowerCase();
   if (text === '') return null;
   const written = TIME.exec(text);

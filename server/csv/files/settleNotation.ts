@@ -1,13 +1,12 @@
 import { Fault } from '../../Fault';
 import type { ImportOptions } from '../../importing/ImportOptions';
-import { counted, quoted } from '../../printable';
+import { quoted } from '../../printable';
 import { onTerminal } from '../../terminal';
 import type { Cell, DateOrder, DecimalMark } from '../cells/Cell';
 import type { CellReader } from '../cells/CellReader';
 import { AMOUNT_COLUMNS, DATE_COLUMNS } from '../columns';
 import type { LaidOutFile } from './layout';
 import { askDateOrder, askDecimalMark } from './questions';
-import { MAX_ROWS } from '../limits';
 import { splitRows } from './splitRows';
 
 /** A file, with the decimal mark of each column of amounts, where that is known. Its reading has its date order. */
@@ -48,7 +47,6 @@ interface Survey {
   file: LaidOutFile;
   dates: Evidence<DateOrder>[];
   amounts: Evidence<DecimalMark>[];
-  rows: number;
 }
 
 function survey(file: LaidOutFile, reader: CellReader): Survey {
@@ -58,13 +56,10 @@ function survey(file: LaidOutFile, reader: CellReader): Survey {
     (column) => new Evidence(file, column, reader.amount),
   );
   const all = [...dates, ...amounts];
-  let rows = 0;
   splitRows(file, (cells, row) => {
-    if (row <= file.headerRow) return;
-    if (cells.some(Boolean)) rows++;
-    for (const evidence of all) evidence.weigh(cells, row);
+    if (row > file.headerRow) for (const evidence of all) evidence.weigh(cells, row);
   });
-  return { file, dates, amounts, rows };
+  return { file, dates, amounts };
 }
 
 function soleWay<Way extends string>(columns: Evidence<Way>[]): Way | undefined {
@@ -118,13 +113,7 @@ export async function settleNotation(
   reader: CellReader,
   options: ImportOptions,
 ): Promise<SettledFile[]> {
-  let rows = 0;
-  const surveys = files.map((file) => {
-    const found = survey(file, reader);
-    if ((rows += found.rows) > MAX_ROWS)
-      throw new Fault(`These files hold over ${counted(MAX_ROWS, 'row')}; import fewer at a time`);
-    return found;
-  });
+  const surveys = files.map((file) => survey(file, reader));
   await settleDates(surveys, options.dates);
   const settled: SettledFile[] = [];
   for (const found of surveys) {

@@ -42,9 +42,12 @@ export function splitRows(
     throw new Fault(`${name} row ${row}: ${problem}`);
   };
 
-  for (let start = 0; start < text.length; start += PIECE_LENGTH) {
-    const piece = tidy(unfinished + text.slice(start, start + PIECE_LENGTH), delimiter);
-    const isLast = start + PIECE_LENGTH >= text.length;
+  for (let end = 0; end < text.length;) {
+    const start = end;
+    // A long row is parsed anew with each piece, so the pieces grow with it.
+    end += Math.max(PIECE_LENGTH, unfinished.length);
+    const piece = tidy(unfinished + text.slice(start, end), delimiter);
+    const isLast = end >= text.length;
     let taken = 0;
     Papa.parse<string[]>(piece, {
       delimiter,
@@ -53,6 +56,10 @@ export function splitRows(
       step({ data: cells, errors, meta: { cursor } }) {
         if (cells.length > MAX_COLUMNS)
           refuse(`it has over ${counted(MAX_COLUMNS, 'column')}; delete those that are not needed`);
+        if (cursor - taken > MAX_ROW_LENGTH)
+          refuse(
+            `it is over ${counted(MAX_ROW_LENGTH, 'character')} long; shorten it, or if a cell opens a quotation mark, close it`,
+          );
         if (cursor === taken || (cursor === piece.length && !isLast)) return;
         if (row > MAX_ROWS)
           refuse(`a file holds at most ${counted(MAX_ROWS, 'row')}, blank ones included; split it`);
@@ -65,9 +72,5 @@ export function splitRows(
       },
     });
     unfinished = piece.slice(taken);
-    if (unfinished.length > MAX_ROW_LENGTH)
-      refuse(
-        `it is over ${counted(MAX_ROW_LENGTH, 'character')} long; shorten it, or if a cell opens a quotation mark, close it`,
-      );
   }
 }

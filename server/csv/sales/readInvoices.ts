@@ -22,6 +22,8 @@ export function readInvoices(files: SettledFile[], group: Group): GroupInvoices 
 
   const invoices: GroupInvoices = { records: [], withdrawn: [], marks: new Map(), days: new DaySpan() };
   for (const sale of reader.sales.values()) {
+    // Its record needs the room.
+    reader.sales.delete(sale.number);
     if (sale.isFaulty || !sale.date) continue;
     const mark = markOf(sale, sale.date, group);
     invoices.marks.set(sale.number, mark);
