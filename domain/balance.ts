@@ -33,9 +33,18 @@ export interface Standing extends Balance {
   hasReturns: boolean;
 }
 
+export function isCreditNote({ total }: { total: number | bigint }): boolean {
+  return total < 0;
+}
+
+/** Returns that add up to less than 0 come from a back office that writes them negative. */
+export function returnSign(returns: OwnFigures['returns']): 1n | -1n {
+  return sumExact(returns.map(({ amount }) => amount)) < 0n ? -1n : 1n;
+}
+
 /** A credit note's own returns would repeat its items, so they count for nothing. */
 export function countedReturns<Line>(total: Exact, returns: readonly Line[]): readonly Line[] {
-  return total < 0n ? [] : returns;
+  return isCreditNote({ total }) ? [] : returns;
 }
 
 /** An invoice's standing, with the credit notes that are settled on it. */
@@ -43,7 +52,7 @@ export function standingOf(own: OwnFigures, notes: readonly Omit<OwnFigures, 're
   const returns = countedReturns(own.total, own.returns);
   const returned = sumExact(returns.map(({ amount }) => amount)) - sumExact(notes.map(({ total }) => total));
   const paid = own.paid + sumExact(notes.map((note) => note.paid));
-  const hasReturns = own.total < 0n || returns.length + notes.length > 0;
+  const hasReturns = isCreditNote(own) || returns.length + notes.length > 0;
   return { returned, paid, hasReturns, ...balanceOf(own.total, returned, paid) };
 }
 

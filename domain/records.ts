@@ -125,7 +125,3 @@ export const invoiceTotalsSchema = listTotalsSchema.extend({
   remaining: z.number(),
 });
 export type InvoiceTotals = z.infer<typeof invoiceTotalsSchema>;
-
-export function isCreditNote({ total }: { total: number | bigint }): boolean {
-  return total < 0;
-}

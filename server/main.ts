@@ -29,7 +29,7 @@ program
 program
   .command('import')
   .description('import store files, CSV exports and folders of them, in order; safe while the server runs')
-  .argument('<path...>', '.csv and .tsv files, JSON store files, or folders')
+  .argument('[path...]', '.csv and .tsv files, JSON store files, or folders')
   .option('--store <tin>', 'the store that the files are for; CSV needs it')
   .option('--dry-run', 'print the report, and keep and move nothing')
   .option('--force', 'apply an older export, a reused number, or a removal of most records')
@@ -106,8 +106,8 @@ forUser('resume', 'end a suspension').action(async (tin, email) =>
 program
   .command('backup')
   .description('write a private copy of the database; safe while the server runs')
-  .argument('<file>', 'where to write it; an existing file is never replaced')
-  .action(async (file: string) => (await import('./commands/backup')).backup(file));
+  .argument('[file]', 'where to write it; an existing file is never replaced')
+  .action(async (file) => (await import('./commands/backup')).backup(file));
 
 program.parseAsync().catch((error: unknown) => {
   console.error(explain(error) ?? error);

@@ -84,12 +84,22 @@ test.each([
   expect((await api.signIn()).status).toBe(200);
 });
 
+test('a suspension follows a user whom an import gives another email', async () => {
+  const { api } = await openShop();
+  await shop.load(storeFile({}, { users: [user('clerk')] }));
+  await does('user suspend 1234 clerk@example.com');
+  await shop.load(storeFile({}, { users: [user('clerk', [], { email: 'renamed@example.com' })] }));
+  expect((await api.signIn('renamed')).body.error).toBe('inactive');
+});
+
 test('a command names what is missing, wrong or not there', async () => {
   await refuses('store list', `There is no database at ${shop.database}`);
   await refuses('store add 1234 --name Kiosk --currency USD', '--time-zone is missing');
   await refuses(ADD_STORE.replace('Asia/Beirut', 'AST'), '--time-zone: "AST" is not a time zone');
   expect(readdirSync(shop.folder)).toEqual([]);
   await does(ADD_STORE);
+  await refuses('import', 'PATH is missing');
+  await refuses('backup', 'FILE is missing');
   await refuses(ADD_STORE, 'already is a store 1234');
   await refuses('user list 9999', 'There is no store 9999');
   await refuses(ADD_OWNER.replace('--permissions all ', ''), '--permissions is missing', PASSWORD);

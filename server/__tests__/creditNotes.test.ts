@@ -145,3 +145,15 @@ test.each([
   load(invoice('1', '2026-04-02', 0, totals));
   expect(await get('/invoices/1')).toMatchObject({ taxIncluded, adjustment });
 });
+
+test('a creditFor of zeros is no link, and the report names one that leads nowhere', async () => {
+  const links = [0, '0.0', '00000000-0000-0000-0000-000000000000', -1];
+  const { notes } = load(
+    ...links.map((creditFor, id) => invoice(`s${id}`, '2026-04-01', 100, { creditFor })),
+  );
+  expect(notes).toEqual(['1 credit note for an invoice that is not in the store: "-1"']);
+  expect((await api.get(token, '/summary', APRIL)).body).toMatchObject({
+    totalInvoiced: 300,
+    totalReturned: 100,
+  });
+});

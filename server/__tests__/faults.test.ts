@@ -152,12 +152,22 @@ describe('a server that cannot start says why in one line', () => {
 test('a server on a path with no database says what it created, and what to do', async () => {
   const { printed } = await shop.serve();
   expect((await printed(/Created an empty database at (\S+)\..*store add/))[1]).toBe(shop.database);
+  const again = await shop.serve();
+  expect((await again.printed(/no store in the database at (\S+)\./))[1]).toBe(shop.database);
 });
 
 test.each([
   ['deleted', () => rmSync(shop.database)],
   ['replaced', (copy) => renameSync(copy, shop.database)],
   ['written over', (copy) => writeFileSync(shop.database, readFileSync(copy))],
+  [
+    'written over just after a change',
+    (copy) => {
+      const db = new Sqlite(shop.database);
+      db.exec("delete from users where id = 'clerk'; pragma wal_checkpoint(truncate)").close();
+      writeFileSync(shop.database, readFileSync(copy));
+    },
+  ],
 ])('a server whose database is %s stops with one line', async (_, tamper) => {
   await shop.load(market);
   const copy = join(shop.folder, 'copy.db');

@@ -1,7 +1,8 @@
-import { mkdirSync, readdirSync, statSync, utimesSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, rmSync, statSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { installation } from './support/command';
+import { dump } from './support/dump';
 import { clientOf } from './support/inProcess';
 import { invoice, storeFile, user } from './support/stores';
 
@@ -29,6 +30,8 @@ const filesIn = (folder) =>
   readdirSync(folder)
     .filter((name) => name !== 'done')
     .sort();
+/** The files in done/, in its order, under the names that they came with. */
+const done = () => filesIn(join(inbox, 'done')).map((name) => name.replace(/^.*Z-\d+-/, ''));
 
 async function totals() {
   const api = clientOf((await shop.serve()).address);
@@ -66,9 +69,9 @@ test('files apply oldest first and move to a private done/, where none replaces 
   drop('b.json', 100, sale('2', 3));
   expect((await run()).code).toBe(0);
   expect(await totals()).toEqual({ 1: 2, 2: 3 });
-  expect([filesIn(inbox), filesIn(join(inbox, 'done'))]).toEqual([
+  expect([filesIn(inbox), done()]).toEqual([
     ['.unfinished.json', 'notes.txt'],
-    ['A.JSON', 'b.2.json', 'b.json'],
+    ['b.json', 'A.JSON', 'b.json'],
   ]);
   expect(statSync(join(inbox, 'done')).mode & 0o077).toBe(0);
 });
@@ -120,10 +123,7 @@ test.each([
   expect([killed.code, next.code, next.stderr]).toEqual([null, 0, '']);
   expect((killed.stdout + next.stdout).match(/^Imported/gm)).toHaveLength(3);
   expect(await totals()).toEqual({ 1: 5, 2: 2 });
-  expect([filesIn(inbox), filesIn(join(inbox, 'done'))]).toEqual([
-    [],
-    ['1.json', '2.json', 'lines.csv', 'sales.csv'],
-  ]);
+  expect([filesIn(inbox), done()]).toEqual([[], ['1.json', 'sales.csv', 'lines.csv', '2.json']]);
 });
 
 test('an export that takes the name of one just applied is not moved unread', async () => {
@@ -132,4 +132,48 @@ test('an export that takes the name of one just applied is not moved unread', as
   drop('latest.json', 300, sale('2', 2));
   await run();
   expect(await totals()).toEqual({ 1: 1, 2: 2 });
+});
+
+describe('after a restore', () => {
+  const backup = () => join(shop.folder, 'backup.db');
+  const books = () => {
+    const { users, invoices, totals } = dump(shop.database);
+    return { emails: users.map((row) => /\w+@/.exec(row)[0]), invoices, totals };
+  };
+
+  test('the next run replays what the backup lacks, as it was applied, so a removed user stays out', async () => {
+    const users = (...ids) => storeFile({}, { users: ids.map((id) => user(id)) });
+    drop('before.json', 500, users('left'));
+    await run();
+    await shop.run(['user', 'remove', '1234', 'left@example.com']);
+    await shop.run(['backup', backup()]);
+    drop('export.json', 400, { ...users('fired'), exportedAt: '2026-04-02' });
+    drop('sales.csv', 300, 'number,date,total,paid\n2,2026-04-01,2,2\n');
+    drop('lines.csv', 200, 'number,item,line total\n2,Tea,2\n');
+    await run();
+    // It comes last, under a used name, and every time that it bears is the oldest.
+    drop('export.json', 900, storeFile({}, { deleted: { users: ['fired'] }, exportedAt: '2026-04-01' }));
+    await run({}, '--force');
+    const lost = books();
+    expect(lost.emails).toEqual(['owner@']);
+
+    copyFileSync(backup(), shop.database);
+    const replay = await run();
+    expect([replay.code, replay.stdout.match(/^Imported/gm).length, books()]).toEqual([0, 3, lost]);
+    expect(await run()).toMatchObject({ code: 0, stdout: '', stderr: '' });
+  });
+
+  test('a database that is gone is not rebuilt from the next file', async () => {
+    drop('1.json', 300, sale('1', 1));
+    await run();
+    rmSync(shop.database);
+    drop('2.json', 200, sale('2', 2));
+    expect(await run()).toMatchObject({ code: 1, stderr: expect.stringContaining('restore a backup') });
+    expect([dump(shop.database).stores, filesIn(inbox)]).toEqual([[], ['2.json']]);
+  });
+});
+
+test('a file with the longest name that can be had is moved too', async () => {
+  drop(`${'ع'.repeat(125)}.json`, 100, sale('1', 1));
+  expect([(await run()).code, filesIn(inbox), done().length]).toEqual([0, [], 1]);
 });

@@ -1,4 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, statSync, truncateSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { join } from 'node:path';
 import { installation } from './support/command';
 import { dump } from './support/dump';
 import { invoice, market, storeFile } from './support/stores';
@@ -55,6 +58,19 @@ test('a dry run reports each file as the ones before it would leave the store, a
   const before = dump(shop.database);
   expect((await shop.run(['import', '--dry-run', shop.write(change)])).stdout).toContain('1 changed');
   expect(dump(shop.database)).toEqual(before);
+});
+
+test('a dry run that waits for its file holds up no other command', async () => {
+  await shop.load(market);
+  const pipe = join(shop.folder, 'pipe');
+  execFileSync('mkfifo', [pipe]);
+  const trial = shop.start(['import', '--dry-run', pipe]);
+  // This opens only once the dry run is reading.
+  const writer = await open(pipe, 'w');
+  expect((await shop.run(['user', 'suspend', '1234', 'clerk@example.com'])).code).toBe(0);
+  await writer.writeFile(JSON.stringify(storeFile()));
+  await writer.close();
+  expect((await trial.done).code).toBe(0);
 });
 
 const REPORT_MEMORY =

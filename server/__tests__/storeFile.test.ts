@@ -217,6 +217,15 @@ describe('changing a store', () => {
     expect(await count()).toBe(0);
   });
 
+  test('"complete" removes nothing by a list that the file lacks, as when its key is misspelled', async () => {
+    load(storeFile({}, { invoices: many(3) }));
+    const misspelled = storeFile({}, { complete: { invoices: true, expenses: true }, invoces: many(3) });
+    expect(() => load(misspelled)).toThrow(
+      /^complete: this would remove 3 of the 3 .* no "invoices" list[^\n]*$/,
+    );
+    expect(await count()).toBe(3);
+  });
+
   test('a store is as current as its latest list of invoices, and never ahead of the clock', async () => {
     expect(await header('store-as-of')).toBeNull();
     const asOfAfter = (rest, modifiedAt) => {

@@ -1,7 +1,7 @@
 import type { Database } from 'better-sqlite3';
 import { type Exact, magnitude } from '../../domain/money';
 import { execute, prepared, queries, rowsOf, type Slot } from '../database/statement';
-import type { Book, Tables } from '../database/tables';
+import { type Book, BOOKS, type Tables } from '../database/tables';
 import { ALL_DATES, type Filters, filtersKey, keysMatching } from '../database/totalKeys';
 import { Fault } from '../Fault';
 import type { StoreClock } from '../StoreClock';
@@ -82,8 +82,8 @@ export class KeptTotals {
   }
 
   /** Forgets the stored totals, for a caller that will count every record again. */
-  clear(books: readonly Book[]): void {
-    for (const book of books) this.roomIn(book).used = 0n;
+  clear(): void {
+    for (const book of BOOKS) this.roomIn(book).used = 0n;
     execute(this.db, queries.deleteFrom('totals').where('tin', '=', this.tin));
   }
 

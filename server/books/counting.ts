@@ -1,7 +1,6 @@
 import type { Selectable } from 'kysely';
-import { countedReturns } from '../../domain/balance';
+import { countedReturns, isCreditNote } from '../../domain/balance';
 import type { CashList } from '../../domain/permissions';
-import { isCreditNote } from '../../domain/records';
 import { unpackReturns } from '../database/invoiceLines';
 import { eachRowOf, queries } from '../database/statement';
 import type { CashColumns, Tables } from '../database/tables';
@@ -48,7 +47,7 @@ export function countCash(
 /** Sorts the stored records into days anew. A new time zone needs this before anything else is counted. */
 export function recount(books: Books): void {
   const { db, tin } = books;
-  books.totals.clear(['invoices', 'credit notes', 'owed', 'returns', 'payments', 'expenses']);
+  books.totals.clear();
   for (const row of eachRowOf(
     db,
     queries.selectFrom('invoices').select(COUNTED_INVOICE).where('tin', '=', tin),

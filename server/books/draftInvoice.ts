@@ -1,5 +1,5 @@
-import { magnitude, sumExact } from '../../domain/money';
-import { isCreditNote } from '../../domain/records';
+import { isCreditNote, returnSign } from '../../domain/balance';
+import { magnitude } from '../../domain/money';
 import { packItems, packReturns, type StoredReturn } from '../database/invoiceLines';
 import { prepared, queries, type Slot } from '../database/statement';
 import type { InvoiceRecord } from '../importing/Delivery';
@@ -23,18 +23,13 @@ const selectItems = prepared((slot: Slot<RecordKey>) =>
   queries.selectFrom('invoices').select('items').where(slot.equal('tin', 'id')),
 );
 
-/** Returns that add up to less than 0 come from a back office that writes them negative. */
-export function returnSign({ returns }: InvoiceRecord): 1n | -1n {
-  return sumExact(returns.map(({ amount }) => amount)) < 0n ? -1n : 1n;
-}
-
 export function draftInvoice(books: Books, record: InvoiceRecord): InvoiceDraft {
   const { db, tin, clock } = books;
   const { id, number, customerName, issuerName, subtotal, taxTotal, total, items } = record;
   const at = instantOf(record.date, clock);
   const creditFor = isCreditNote(record) ? record.creditFor : null;
   const packedItems = items ? packItems(items) : (selectItems(db, { tin, id })[0]?.items ?? packItems([]));
-  const sign = returnSign(record);
+  const sign = returnSign(record.returns);
   const returns = record.returns.map(({ itemName, qty, amount, date }) => ({
     itemName,
     qty: magnitude(qty),

@@ -1,5 +1,4 @@
-import { type Standing, standingOf, standingOfSettledNote } from '../../domain/balance';
-import { isCreditNote } from '../../domain/records';
+import { isCreditNote, type Standing, standingOf, standingOfSettledNote } from '../../domain/balance';
 import { creditedInvoice, selectNotesNaming } from '../database/creditLinks';
 import { unpackReturns } from '../database/invoiceLines';
 import { prepared, queries, type Slot } from '../database/statement';

@@ -1,6 +1,7 @@
 import type { Exact } from '../../domain/money';
 import type { DayRange } from '../../domain/period';
 import { prepared, queries, rowsOf, type Slot } from '../database/statement';
+import type { List } from '../importing/Delivery';
 import type { Books } from './Books';
 import type { RecordKey } from './changes';
 
@@ -12,12 +13,12 @@ const selectInvoice = prepared((slot: Slot<RecordKey>) =>
   queries.selectFrom('invoices').select(['at', 'total']).where(slot.equal('tin', 'id')),
 );
 
-const idIn = (list: 'users' | 'invoices' | 'expenses') =>
+const idIn = (list: List) =>
   prepared((slot: Slot<RecordKey>) => queries.selectFrom(list).select('id').where(slot.equal('tin', 'id')));
 
 const selectId = { users: idIn('users'), invoices: idIn('invoices'), expenses: idIn('expenses') };
 
-export function isStored({ db, tin }: Store, list: keyof typeof selectId, id: string): boolean {
+export function isStored({ db, tin }: Store, list: List, id: string): boolean {
   return selectId[list](db, { tin, id }).length > 0;
 }
 

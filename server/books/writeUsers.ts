@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { commonPermissions } from '../../domain/permissions';
+import { setSuspension, suspendedEmails } from '../auth/suspensions';
 import { insertion, prepared, queries, type Slot } from '../database/statement';
 import type { UserRecord } from '../importing/Delivery';
 import { quoted } from '../printable';
@@ -27,10 +28,13 @@ export function writeUsers(
   onFault: (id: string, field: string, cause: string) => void,
 ): Tally {
   const stored = new StoredUsers(db, tin);
+  const suspended = suspendedEmails(db, tin);
   const tally = { added: 0, changed: 0, unchanged: 0 };
   const drafts = users.flatMap((user) => {
     const replaced = stored.replacedBy(user);
     const [known] = replaced;
+    // No import undoes a suspension, so it follows a user to a new email.
+    if (known && suspended.includes(known.email)) setSuspension(db, tin, user.email, true);
     const secret = passwords.secretFor(user, known);
     const record = { ...user, password: null, permissions: commonPermissions(user.permissions) };
     const same =
@@ -46,7 +50,8 @@ export function writeUsers(
   for (const { record, secret } of drafts) {
     const { id, email, role, active, permissions } = record;
     const [rival] = selectByEmail(db, { tin, email });
-    if (!secret) onFault(id, 'password', 'is missing, and a new user needs one');
+    if (!secret)
+      onFault(id, 'password', 'is missing, and a new user needs one. If they were removed, leave them out.');
     else if (rival) onFault(id, 'email', `${quoted(email)} already belongs to user ${quoted(rival.id)}`);
     else
       insertUser(db, {

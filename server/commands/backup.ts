@@ -1,9 +1,12 @@
-import { closeSync, existsSync, fsyncSync, linkSync, openSync, rmSync, utimesSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, linkSync, openSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Fault } from '../Fault';
 import { printable } from '../printable';
+import { filePath, Value } from './values';
 import { existingDatabasePath } from './withRecords';
+
+const FILE = new Value('FILE', 'Where to write the backup', filePath);
 
 function copyDatabase(from: string, to: string): void {
   // Opened as it is, with no migration, so that a backup made before an upgrade suits the older release.
@@ -30,16 +33,13 @@ function copyDatabase(from: string, to: string): void {
 }
 
 /** Writes one snapshot of the records. The file appears only when it is whole. */
-export function backup(file: string): void {
-  const [source, target] = [existingDatabasePath(), resolve(file)];
+export async function backup(file: string | undefined): Promise<void> {
+  const [source, target] = [existingDatabasePath(), resolve(await FILE.required(file))];
   if (existsSync(target))
     throw new Fault(`${printable(target)} already exists, and a backup never replaces a file.`);
   const partial = `${target}.${process.pid}.partial`;
-  const startedAt = new Date();
   try {
     copyDatabase(source, partial);
-    // Its time tells which imported files it may lack.
-    utimesSync(partial, startedAt, startedAt);
     // Unlike a rename, a link fails where the name has since been taken.
     linkSync(partial, target);
   } finally {

@@ -1,5 +1,6 @@
 import type { Database } from 'better-sqlite3';
 import { readCsvGroup } from '../csv/readCsvGroup';
+import { beginTrial } from '../database/open';
 import { explain, Fault } from '../Fault';
 import { isCsv } from '../importing/batches';
 import type { Delivery } from '../importing/Delivery';
@@ -53,6 +54,7 @@ export async function importBatch(
   const [first = ''] = paths;
   try {
     const delivery = await (isCsv(first) ? readCsv(db, paths, options) : readJson(first, options));
+    if (options.dryRun) beginTrial(db);
     const outcome = importDelivery(db, delivery, {
       force: options.force,
       beforeCommit,

@@ -1,16 +1,14 @@
-import { realpathSync, statSync } from 'node:fs';
-import type { Database } from 'better-sqlite3';
+import { statSync } from 'node:fs';
 import * as z from 'zod';
-import { takeTurn } from '../database/takeTurn';
 import { batchesOf, isCsv } from '../importing/batches';
 import type { ImportOptions } from '../importing/ImportOptions';
-import { Inbox } from '../importing/Inbox';
-import { printable } from '../printable';
 import { days } from '../storeFile/schema';
 import { importBatch } from './importBatch';
-import { STORE, Value } from './values';
+import { importFolder } from './importFolder';
+import { filePath, STORE, Value } from './values';
 import { withRecords } from './withRecords';
 
+const PATH = new Value('PATH', 'The file or folder to import', filePath);
 const COMPLETE = new Value(
   '--complete',
   'The days that the files hold whole',
@@ -24,40 +22,9 @@ const COMPLETE = new Value(
 
 const isFolder = (path: string): boolean => Boolean(statSync(path, { throwIfNoEntry: false })?.isDirectory());
 
-async function importFolder(
-  db: Database,
-  folder: string,
-  options: ImportOptions,
-  isLast: boolean,
-): Promise<void> {
-  const inbox = new Inbox(db, folder);
-  const applyAll = async (): Promise<void> => {
-    const moveApplied = (): void => (options.dryRun ? undefined : inbox.moveApplied());
-    moveApplied();
-    const { ready, waiting } = inbox.plan();
-    for (const batch of ready) {
-      await importBatch(
-        db,
-        batch.map(({ path }) => path),
-        options,
-        {
-          isLast: isLast && batch === ready.at(-1) && waiting.length === 0,
-          beforeCommit: () => inbox.noteApplied(batch),
-        },
-      );
-      moveApplied();
-    }
-    if (waiting.length > 0)
-      console.log(
-        `Left for the next run, as one may be half written: ${waiting.map(({ path }) => printable(path)).join(', ')}`,
-      );
-  };
-  await (options.dryRun ? applyAll() : takeTurn(`${realpathSync(db.name)}.lock`, applyAll));
-}
-
 /** Imports files and folders in order, and stops at a bad one, since later files may build on it. */
-export function importPaths(
-  paths: string[],
+export async function importPaths(
+  givenPaths: string[],
   given: Omit<ImportOptions, 'complete'> & { complete?: string },
 ): Promise<void> {
   const options = {
@@ -65,8 +32,9 @@ export function importPaths(
     store: STORE.optional(given.store),
     complete: COMPLETE.optional(given.complete),
   };
+  const paths = givenPaths.length > 0 ? givenPaths : [await PATH.required(undefined)];
   const batches = batchesOf(paths, (path) => isCsv(path) && !isFolder(path));
-  return withRecords(options.dryRun ? 'try' : 'create', async (db) => {
+  await withRecords(options.dryRun ? 'try' : 'create', async (db) => {
     // Room for the indexes that a large file touches all over.
     db.pragma('cache_size = -65536');
     for (const batch of batches) {

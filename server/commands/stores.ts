@@ -1,16 +1,15 @@
 import type { Database } from 'better-sqlite3';
 import { PERMISSIONS } from '../../domain/permissions';
-import { WHOLE_STORE } from '../auth/suspensions';
+import { setSuspension, suspendedEmails, WHOLE_STORE } from '../auth/suspensions';
 import { StoredUsers } from '../books/StoredUsers';
-import { findStore } from '../books/writeStore';
-import { queries, rowsOf } from '../database/statement';
+import { findStore, storeTins } from '../books/storeRow';
 import type { Book } from '../database/tables';
 import { Fault } from '../Fault';
 import type { StoreSettings } from '../importing/Delivery';
 import { counted, printable } from '../printable';
 import { keptSum } from '../records/keptSum';
 import { StoreClock } from '../StoreClock';
-import { changeStore, setSuspension, suspendedEmails } from './changeStore';
+import { changeStore } from './changeStore';
 import { ACCESS_LEVEL, CURRENCY, NAME, TIME_ZONE, TIN, WEEK_START, writePermissions } from './values';
 import { requireStore, withRecords } from './withRecords';
 
@@ -73,16 +72,14 @@ export async function setStore(givenTin: string | undefined, options: StoreOptio
   await withRecords('change', (db) => {
     requireStore(db, store.tin);
     changeStore(db, store);
-    console.log(describe(db, store.tin));
+    console.log(`${describe(db, store.tin)}\nA later store file that gives these settings overrides them.`);
   });
 }
 
 export function listStores(): Promise<void> {
   return withRecords('read', (db) => {
-    const stores = rowsOf(db, queries.selectFrom('stores').select('tin').orderBy('tin'));
-    console.log(
-      stores.map(({ tin }) => describe(db, tin)).join('\n') || 'There are no stores. "store add" makes one.',
-    );
+    const stores = storeTins(db).map((tin) => describe(db, tin));
+    console.log(stores.join('\n') || 'There are no stores. "store add" makes one.');
   });
 }
 

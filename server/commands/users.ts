@@ -1,11 +1,11 @@
 import type { Database } from 'better-sqlite3';
-import { WHOLE_STORE } from '../auth/suspensions';
+import { setSuspension, suspendedEmails, WHOLE_STORE } from '../auth/suspensions';
 import { newAccountId, recordOf, StoredUsers } from '../books/StoredUsers';
 import { Fault } from '../Fault';
 import type { UserRecord } from '../importing/Delivery';
 import { printable } from '../printable';
 import { onTerminal } from '../terminal';
-import { changeStore, setSuspension, suspendedEmails } from './changeStore';
+import { changeStore } from './changeStore';
 import { EMAIL, PERMITTED, readPassword, ROLE, TIN, writePermissions } from './values';
 import { requireStore, withRecords } from './withRecords';
 
@@ -98,7 +98,9 @@ export function setUser(tin: Given, email: Given, options: UserOptions): Promise
 export function removeUser(tin: Given, email: Given): Promise<void> {
   return withUser(tin, email, (user) => {
     user.change(() => ({ deleted: [user.stored().id] }));
-    console.log(`Removed ${user.shown}. A later store file that lists them brings them back.`);
+    console.log(
+      `Removed ${user.shown}. A later store file that lists them brings them back, or is refused if it lacks their password.`,
+    );
   });
 }
 

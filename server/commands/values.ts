@@ -50,6 +50,8 @@ const permissionList = z
   .transform((list) => (list === 'all' ? [...PERMISSIONS] : list === 'none' ? [] : list.split(/\s*,\s*/)))
   .pipe(z.array(z.enum(PERMISSIONS, `must be ${LIST_FORM}`)));
 
+export const filePath = z.string().min(1, 'is blank');
+
 export const TIN = new Value('TIN', "The store's four-digit TIN", fields.tin);
 export const STORE = new Value('--store', 'The TIN of the store that the CSV files are for', fields.tin);
 export const EMAIL = new Value('EMAIL', "The user's email", emailSchema);
@@ -68,14 +70,18 @@ export function writePermissions(permissions: Permission[]): string {
 /** Never from an argument, where other users of the machine and the shell's history would see it. */
 export async function readPassword(fromStdin: boolean): Promise<string> {
   let typed: string;
-  if (onTerminal()) {
+  // Typing would be echoed, wherever the output goes.
+  if (process.stdin.isTTY) {
     typed = await ask(({ password }) =>
       password({
         message: 'Their password',
+        output: process.stderr,
         validate: (text) => (text ? undefined : 'It must not be empty'),
       }),
     );
-    if (typed !== (await ask(({ password }) => password({ message: 'The same again' }))))
+    if (
+      typed !== (await ask(({ password }) => password({ message: 'The same again', output: process.stderr })))
+    )
       throw new Fault('The two passwords differ, so nothing was changed.');
   } else if (fromStdin) {
     typed = (await readAll(process.stdin)).replace(/\r?\n$/, '');

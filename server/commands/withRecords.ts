@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Database } from 'better-sqlite3';
-import { findStore, type StoredStore } from '../books/writeStore';
+import { findStore, type StoredStore } from '../books/storeRow';
 import { openRecords } from '../database/open';
 import { Fault } from '../Fault';
 import { printable } from '../printable';
@@ -10,7 +10,7 @@ import { databasePath } from './settings';
 /** A reader that is still on an old snapshot, such as a backup, is not waited for longer. */
 const CHECKPOINT_WAIT_MS = 1000;
 
-/** `change` and `read` need a database that exists; `create` makes one; `try` keeps nothing. */
+/** `change` and `read` need a database that exists; `create` makes one; `try` creates and upgrades nothing. */
 type Purpose = 'read' | 'change' | 'create' | 'try';
 
 const shownPath = (): string => printable(resolve(databasePath()));

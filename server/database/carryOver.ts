@@ -3,7 +3,7 @@ import { emailSchema } from '../../domain/session';
 import { Books } from '../books/Books';
 import { writeExpenses } from '../books/writeExpenses';
 import { writeInvoices } from '../books/writeInvoices';
-import { newRevision } from '../books/writeStore';
+import { newRevision } from '../books/storeRow';
 import type { ExpenseRecord, InvoiceRecord, PaymentRecord } from '../importing/Delivery';
 import type { WrittenDate } from '../importing/writtenDate';
 import { counted } from '../printable';

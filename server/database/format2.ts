@@ -27,7 +27,9 @@ const STEPS = [
   `create table suspensions (tin text not null, email text not null, primary key (tin, email)) strict, without rowid`,
   `create table csv_readings (tin text not null, header text not null, reading text not null,
     primary key (tin, header)) strict`,
-  `create table applied_files (path text not null primary key, version text not null) strict`,
+  `create table applied_batches (applied_at integer primary key) strict`,
+  `create table unmoved_files (path text not null primary key, version text not null, applied_at integer not null,
+    place integer not null) strict`,
 
   ...['invoices', 'payments', 'expenses'].map((list) => `alter table ${list} rename to format_1_${list}`),
   `drop table day_totals`,

@@ -46,6 +46,11 @@ function switchToWal(db: Database): void {
   }
 }
 
+/** All that is done to the database from here on is undone when it closes. It holds the write lock till then. */
+export function beginTrial(db: Database): void {
+  if (!db.inTransaction) db.exec('begin immediate');
+}
+
 function open(path: string, migrations: Migration[], trial: boolean): Database {
   let db: Database | undefined;
   try {
@@ -55,7 +60,7 @@ function open(path: string, migrations: Migration[], trial: boolean): Database {
     switchToWal(db);
     db.pragma('synchronous = FULL');
     db.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
-    if (trial) db.exec('begin immediate');
+    if (trial && formatOf(db) < migrations.length) beginTrial(db);
     migrate(db, migrations);
     return db;
   } catch (error) {
@@ -64,7 +69,7 @@ function open(path: string, migrations: Migration[], trial: boolean): Database {
   }
 }
 
-/** On trial, all that is done to it, a migration too, is undone when it closes. */
+/** On trial, a migration is not kept. */
 export function openRecords(path: string, { trial = false }: { trial?: boolean } = {}): Database {
   return open(path, RECORD_MIGRATIONS, trial);
 }

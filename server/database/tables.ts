@@ -20,7 +20,8 @@ interface ListedRecord extends StoreRecord {
 }
 
 /** What a total is kept for. `owed` holds the `remaining` of each partial or unpaid invoice. */
-export type Book = 'invoices' | 'credit notes' | 'owed' | 'returns' | 'payments' | 'expenses';
+export const BOOKS = ['invoices', 'credit notes', 'owed', 'returns', 'payments', 'expenses'] as const;
+export type Book = (typeof BOOKS)[number];
 
 export interface CashColumns extends ListedRecord {
   amount: Exact;
@@ -48,8 +49,10 @@ export interface Tables {
   /** Made by command, and touched by no import. A blank email stands for the whole store. */
   suspensions: { tin: string; email: string };
   csv_readings: { tin: string; header: string; reading: string };
-  /** Files of a folder that have been applied, and not yet moved. */
-  applied_files: { path: string; version: string };
+  /** Every batch that a folder has brought, by the time that its files bear in done/. */
+  applied_batches: { applied_at: Whole };
+  /** A folder's files that are applied and not yet in done/. */
+  unmoved_files: { path: string; version: string; applied_at: Whole; place: Whole };
   users: {
     tin: string;
     id: string;

@@ -16,7 +16,9 @@ export function watchDatabase(path: string, onGone: () => void): () => void {
     const file = statSync(path, { throwIfNoEntry: false });
     const after = commits();
     const atRest = !log?.busy && log?.log === log?.checkpointed && after === before;
-    return { identity: `${file?.dev} ${file?.ino}`, changedAt: file?.mtimeMs, commits: after, atRest };
+    // A backup's schema has another version, which shows even where a commit hides that the file was written over.
+    const identity = `${file?.dev} ${file?.ino} ${db.pragma('schema_version', { simple: true })}`;
+    return { identity, changedAt: file?.mtimeMs, commits: after, atRest };
   };
 
   let last = look();

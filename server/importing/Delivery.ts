@@ -67,6 +67,8 @@ export interface InvoiceRecord {
   payments: PaymentRecord[];
 }
 
+export type List = 'users' | 'invoices' | 'expenses';
+
 export interface DeliveredList<Item> {
   /** Absent where the source has no such list, which is not the same as an empty one. */
   records?: Item[];
@@ -98,7 +100,7 @@ export interface Delivery {
   /** Printable lines for the report: how words were read, what was not used. */
   notes: string[];
   /** Where a record stands in its source, to begin a fault with. */
-  placeOf: (list: 'users' | 'invoices' | 'expenses', id: string) => string;
+  placeOf: (list: List, id: string) => string;
   /** The source's own checks and writes. It may add faults, and returns further notes. */
   beforeWriting?: (store: StoreView) => string[];
 }

@@ -1,10 +1,14 @@
-import { chmodSync, existsSync, mkdirSync, readdirSync, realpathSync, renameSync, statSync } from 'node:fs';
-import { dirname, join, parse } from 'node:path';
+import { readdirSync, realpathSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import type { Database } from 'better-sqlite3';
-import { execute, queries, rowsOf } from '../database/statement';
+import type { Selectable } from 'kysely';
+import { storeTins } from '../books/storeRow';
+import { execute, prepared, queries, rowsOf, type Slot } from '../database/statement';
+import type { Tables } from '../database/tables';
 import { Fault } from '../Fault';
 import { printable } from '../printable';
 import { batchesOf, isCsv } from './batches';
+import { DoneFolder } from './DoneFolder';
 
 /** A file changed so lately may be half written. */
 const SETTLING_MS = 5000;
@@ -29,7 +33,12 @@ function arrivalAt(path: string): Arrival | undefined {
   };
 }
 
-const isAsListed = ({ path, version }: Arrival): boolean => arrivalAt(path)?.version === version;
+const isAsListed = ({ path, version }: Pick<Arrival, 'path' | 'version'>): boolean =>
+  arrivalAt(path)?.version === version;
+
+const selectBatch = prepared((slot: Slot<{ applied_at: number }>) =>
+  queries.selectFrom('applied_batches').selectAll().where(slot.equal('applied_at')),
+);
 
 /**
  * A folder of scheduled exports. A file is noted as applied in its own transaction and moved after it, so a run that
@@ -37,17 +46,33 @@ const isAsListed = ({ path, version }: Arrival): boolean => arrivalAt(path)?.ver
  */
 export class Inbox {
   private readonly folder: string;
+  private readonly done: DoneFolder;
 
   constructor(
     private readonly db: Database,
     folder: string,
   ) {
     this.folder = realpathSync(folder);
+    this.done = new DoneFolder(this.folder);
+  }
+
+  /** The batches in done/ that the database lacks, as a restored backup does, by their times and in their order. */
+  missed(): [appliedAt: number, paths: string[]][] {
+    const missed = [...this.done.batches()].filter(
+      ([applied_at]) => selectBatch(this.db, { applied_at }).length === 0,
+    );
+    // Building on nothing would serve part of the books, with no one suspended, as if all were well.
+    if (missed.length > 0 && storeTins(this.db).length === 0) {
+      throw new Fault(
+        `${printable(this.done.path)} holds files that were imported, but this database has no store. Check DATABASE_URL, or restore a backup. To begin anew, empty that folder.`,
+      );
+    }
+    return missed;
   }
 
   /** The batches to apply now, oldest first, and the files that must wait for a later run. */
   plan(): { ready: Arrival[][]; waiting: Arrival[] } {
-    const applied = new Map(this.applied().map(({ path, version }) => [path, version]));
+    const applied = new Map(this.unmoved().map(({ path, version }) => [path, version]));
     const arrivals = readdirSync(this.folder)
       // Hidden files are how rsync and macOS name what is unfinished or not data.
       .filter((name) => !name.startsWith('.') && (isCsv(name) || /\.json$/i.test(name)))
@@ -62,36 +87,34 @@ export class Inbox {
 
   /** Call this inside the batch's transaction. */
   noteApplied(batch: Arrival[]): void {
-    for (const arrival of batch) {
-      const { path, version } = arrival;
-      if (!isAsListed(arrival))
+    const newest = queries.selectFrom('applied_batches').selectAll().orderBy('applied_at', 'desc').limit(1);
+    // A clock that is set back must not change the order.
+    const applied_at = Math.max(Date.now(), Number(rowsOf(this.db, newest)[0]?.applied_at ?? 0) + 1);
+    this.noteBatch(applied_at);
+    batch.forEach(({ path, version }, index) => {
+      if (!isAsListed({ path, version }))
         throw new Fault(`${printable(path)} changed while it was read. The next run takes it.`);
-      execute(this.db, queries.replaceInto('applied_files').values({ path, version }));
-    }
+      execute(
+        this.db,
+        queries.replaceInto('unmoved_files').values({ path, version, applied_at, place: index + 1 }),
+      );
+    });
+  }
+
+  noteBatch(applied_at: number): void {
+    execute(this.db, queries.insertInto('applied_batches').values({ applied_at }));
   }
 
   /** Moves every applied file into done/. A newer file that has taken its name stays. */
   moveApplied(): void {
-    for (const { path, version } of this.applied()) {
-      const target = this.freeNameInDone(path);
-      if (arrivalAt(path)?.version === version) renameSync(path, target);
-      execute(this.db, queries.deleteFrom('applied_files').where('path', '=', path));
+    for (const file of this.unmoved()) {
+      if (isAsListed(file)) this.done.take(file.path, Number(file.applied_at), Number(file.place));
+      execute(this.db, queries.deleteFrom('unmoved_files').where('path', '=', file.path));
     }
   }
 
-  private applied(): { path: string; version: string }[] {
-    const all = rowsOf(this.db, queries.selectFrom('applied_files').selectAll());
+  private unmoved(): Selectable<Tables['unmoved_files']>[] {
+    const all = rowsOf(this.db, queries.selectFrom('unmoved_files').selectAll());
     return all.filter(({ path }) => dirname(path) === this.folder);
-  }
-
-  private freeNameInDone(path: string): string {
-    const done = join(this.folder, 'done');
-    mkdirSync(done, { recursive: true });
-    // Store files can hold passwords.
-    if (statSync(done).mode & 0o077) chmodSync(done, 0o700);
-    const { base, name, ext } = parse(path);
-    let target = join(done, base);
-    for (let copy = 2; existsSync(target); copy++) target = join(done, `${name}.${copy}${ext}`);
-    return target;
   }
 }

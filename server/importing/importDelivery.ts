@@ -6,14 +6,15 @@ import { Passwords } from '../books/Passwords';
 import { StoredUsers } from '../books/StoredUsers';
 import { writeExpenses } from '../books/writeExpenses';
 import { type InvoiceEvents, writeInvoices } from '../books/writeInvoices';
-import { findStore, newRevision, writeStore } from '../books/writeStore';
+import { findStore, newRevision, writeStore } from '../books/storeRow';
 import { writeUsers } from '../books/writeUsers';
-import { quoted } from '../printable';
+import { creditedInvoice } from '../database/creditLinks';
+import { counted, listed, quoted } from '../printable';
 import { StoreClock } from '../StoreClock';
-import type { Delivery, StoreSettings, StoreView } from './Delivery';
+import type { Delivery, List, StoreSettings, StoreView } from './Delivery';
 import { Faults } from './Faults';
 import { nextStore } from './nextStore';
-import { type List, removals } from './removals';
+import { removals } from './removals';
 
 export interface ImportSettings {
   force?: boolean;
@@ -28,6 +29,17 @@ export interface Outcome {
   settings: StoreSettings;
   lists: Record<List, Tally & { removed: number }>;
   notes: string[];
+}
+
+/** A placeholder in `creditFor` turns a sale into a credit note, and this is where that shows. */
+function unlinkedNotes({ db, tin }: StoreView, { invoices }: Delivery): string[] {
+  const absent = (invoices.records ?? []).flatMap(({ creditFor }) =>
+    creditFor === null || creditedInvoice(db, tin, creditFor) ? [] : creditFor,
+  );
+  if (absent.length === 0) return [];
+  return [
+    `${counted(absent.length, 'credit note')} for an invoice that is not in the store: ${listed([...new Set(absent)])}`,
+  ];
 }
 
 function writeLists(
@@ -72,10 +84,15 @@ function writeLists(
     },
   };
   faults.throwIfAny();
-  return {
-    lists,
-    notes: [...delivery.notes, ...ownNotes, ...invoices.notes, ...expenses.notes, ...users.notes],
-  };
+  const notes = [
+    delivery.notes,
+    ownNotes,
+    unlinkedNotes(view, delivery),
+    invoices.notes,
+    expenses.notes,
+    users.notes,
+  ];
+  return { lists, notes: notes.flat() };
 }
 
 /** Hashing is slow by design, so it is done before the write lock is taken. */

@@ -1,5 +1,5 @@
 import { commonPermissions } from '../../domain/permissions';
-import { hasRecords, type StoredStore } from '../books/writeStore';
+import { hasRecords, type StoredStore } from '../books/storeRow';
 import { Fault } from '../Fault';
 import { quoted } from '../printable';
 import { StoreClock } from '../StoreClock';

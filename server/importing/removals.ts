@@ -1,9 +1,7 @@
 import { isStored, storedIdsWithin } from '../books/stored';
 import { StoredUsers } from '../books/StoredUsers';
 import { counted, listed } from '../printable';
-import type { Delivery, StoreView } from './Delivery';
-
-export type List = 'users' | 'invoices' | 'expenses';
+import type { Delivery, List, StoreView } from './Delivery';
 
 /** So many removals, if also over half of what is covered, look like an export that was cut off. */
 const MOST_UNQUESTIONED = 100;
@@ -38,11 +36,15 @@ export function removals(
 
   if (complete) {
     const { covered, lacking } = compare(store, delivery, list);
-    if (lacking.length > MOST_UNQUESTIONED && lacking.length * 2 > covered.length && !force) {
+    const looksCutOff = records
+      ? lacking.length > MOST_UNQUESTIONED && lacking.length * 2 > covered.length
+      : lacking.length > 0;
+    if (looksCutOff && !force) {
+      const cause = records ? 'as an export that was cut off would' : `since the file has no "${list}" list`;
       store.faults.add(
         `complete ${list}`,
         () =>
-          `complete: this would remove ${lacking.length} of the ${covered.length} ${list} that it covers, as an export that was cut off would. --force removes them.`,
+          `complete: this would remove ${lacking.length} of the ${covered.length} ${list} that it covers, ${cause}. --force removes them.`,
       );
     }
     gone = gone.concat(lacking);

@@ -1,8 +1,6 @@
-import { countedReturns } from '../../domain/balance';
+import { countedReturns, isCreditNote, returnSign } from '../../domain/balance';
 import { type Exact, toAmount } from '../../domain/money';
 import { DAY_MS, dayAt } from '../../domain/period';
-import { isCreditNote } from '../../domain/records';
-import { returnSign } from '../books/draftInvoice';
 import { counted } from '../printable';
 import { StoreClock } from '../StoreClock';
 import type { Delivery } from './Delivery';
@@ -52,7 +50,7 @@ function sumLines({ invoices, expenses }: Delivery, { timeZone, currency }: Outc
   for (const invoice of invoices.records ?? []) {
     if (isCreditNote(invoice)) sums.notes.add(invoice.date, -invoice.total);
     else sums.sales.add(invoice.date, invoice.total);
-    const sign = returnSign(invoice);
+    const sign = returnSign(invoice.returns);
     for (const { date, amount } of countedReturns(invoice.total, invoice.returns))
       sums.returns.add(date, amount * sign);
     for (const { date, amount } of invoice.payments) sums.payments.add(date, amount);

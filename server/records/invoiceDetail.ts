@@ -1,7 +1,7 @@
 import type { Database } from 'better-sqlite3';
-import { breakdownOf, countedReturns } from '../../domain/balance';
+import { breakdownOf, countedReturns, isCreditNote } from '../../domain/balance';
 import { type Exact, toAmount, toMeasure } from '../../domain/money';
-import { type Invoice, type InvoiceItem, isCreditNote, type ReturnLine } from '../../domain/records';
+import { type Invoice, type InvoiceItem, type ReturnLine } from '../../domain/records';
 import type { Account } from '../auth/accounts';
 import { creditedInvoice, selectNotesNaming } from '../database/creditLinks';
 import { unpackItems, unpackReturns } from '../database/invoiceLines';

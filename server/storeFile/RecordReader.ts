@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { asCreditNote } from '../importing/asCreditNote';
-import type { DeliveredList, ExpenseRecord, InvoiceRecord, UserRecord } from '../importing/Delivery';
+import type { DeliveredList, ExpenseRecord, InvoiceRecord, List, UserRecord } from '../importing/Delivery';
 import type { Vocabulary } from '../importing/Vocabulary';
 import { identifier } from './fields';
 import type { Inspection, Path } from './Inspection';
@@ -16,7 +16,9 @@ const KEYS = {
     payments: new Keys('invoices[].payments[].', schema.payment),
   }),
 };
-type List = keyof typeof KEYS;
+
+/** Exporters write 0, 0.0 or a UUID of zeros where there is no link. */
+const NO_LINK = /^0[0.-]*$/;
 
 const invoiceSchema = z.compile(schema.invoice, { strict: true });
 const expenseSchema = z.compile(schema.expense, { strict: true });
@@ -52,7 +54,7 @@ export class RecordReader {
         this.claim('payments', id, index, [...path, 'payments', index, 'id']),
       );
       const named = this.loose('invoices', fields, 'creditFor');
-      const invoice = Object.assign(read, { creditFor: named === '0' ? null : named });
+      const invoice = Object.assign(read, { creditFor: NO_LINK.test(named ?? '') ? null : named });
       return meaning === 'credit note' || invoice.creditFor ? asCreditNote(invoice) : invoice;
     });
   }

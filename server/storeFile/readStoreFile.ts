@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import type { DayRange } from '../../domain/period';
 import { Fault } from '../Fault';
-import type { Delivery } from '../importing/Delivery';
-import type { List } from '../importing/removals';
+import type { Delivery, List } from '../importing/Delivery';
 import { Vocabulary } from '../importing/Vocabulary';
 import { printable } from '../printable';
 import { Inspection } from './Inspection';

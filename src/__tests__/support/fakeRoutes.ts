@@ -1,5 +1,5 @@
 // The fake's data routes. Each reply passes through its schema, as the server's does.
-import { balanceOf } from '../../../domain/balance';
+import { balanceOf, isCreditNote } from '../../../domain/balance';
 import { type Exact, sumExact, toAmount, toMeasure } from '../../../domain/money';
 import type { DayRange } from '../../../domain/period';
 import { type CashList, LIST_PERMISSION, type ListName, type Permission } from '../../../domain/permissions';
@@ -29,7 +29,6 @@ interface Listed {
   number?: string;
 }
 
-const { isCreditNote } = records;
 const sum = (lines: { amount: Exact }[]): Exact => sumExact(lines.map(({ amount }) => amount));
 const totalOf = (invoices: StoredInvoice[]): Exact => sumExact(invoices.map(({ total }) => total));
 const position = ({ date, id, number }: Listed): string =>

@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
-import {
-  type Invoice,
-  type InvoiceItem,
-  isCreditNote,
-  type Payment,
-  type ReturnLine,
-} from '../../../domain/records';
+import { isCreditNote } from '../../../domain/balance';
+import type { Invoice, InvoiceItem, Payment, ReturnLine } from '../../../domain/records';
 import { useFormats, useTranslate } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { UNKNOWN } from '../../i18n/numberFormats';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type InvoiceSummary, isCreditNote } from '../../../domain/records';
+import { isCreditNote } from '../../../domain/balance';
+import type { InvoiceSummary } from '../../../domain/records';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslate } from '../../hooks/useLocale';
 import { useTextScale } from '../../hooks/useTextScale';

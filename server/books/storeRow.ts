@@ -13,6 +13,10 @@ export interface StoredStore {
   exportedAt: number | null;
 }
 
+export function storeTins(db: Database): string[] {
+  return rowsOf(db, queries.selectFrom('stores').select('tin').orderBy('tin')).map(({ tin }) => tin);
+}
+
 export function findStore(db: Database, tin: string): StoredStore | undefined {
   const [row] = rowsOf(db, queries.selectFrom('stores').selectAll().where('tin', '=', tin));
   if (!row) return undefined;
