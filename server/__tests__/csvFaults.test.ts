@@ -62,6 +62,7 @@ describe('past a limit', () => {
   test.each([
     ['one cell', () => `1,2026-03-02,5,${long}`, 'row 2: it is over 1,000,000 characters'],
     ['an unclosed quote', () => `1,"${'a,b\n'.repeat(MAX_ROW_LENGTH)}`, /row 2: .*quotation mark/],
+    ['a row just too long', () => `1,2026-03-02,5,5${' '.repeat(MAX_ROW_LENGTH)}\n2`, 'row 2: it is over'],
     ['columns', () => ','.repeat(MAX_COLUMNS), 'row 2: it has over 16,384 columns'],
     ['rows', () => '\n'.repeat(MAX_ROWS), 'at most 1,048,576 rows'],
     ['a number', () => `${'1'.repeat(201)},2026-03-02,5,5\n`, 'over 200 characters'],

@@ -124,11 +124,19 @@ describe('a group', () => {
     expect(await shop.imports({ 'sales.csv': head, 'lines.csv': items })).toContain('2 unchanged');
   });
 
-  test('without lines keeps those that are stored', async () => {
+  test('without lines keeps those that are stored, and their tax', async () => {
     const shop = newShop();
-    await shop.imports({ 'sales.csv': head, 'lines.csv': lines('2,Cake,9') });
+    await shop.imports({
+      'sales.csv': head,
+      'lines.csv': csv('number,item,unit price,line tax', '2,Cake,8,1'),
+    });
     await shop.imports(sales('2,2026-03-03,9,9'));
-    expect(await shop.invoice('2')).toMatchObject({ status: 'paid', items: [{ name: 'Cake' }] });
+    expect(await shop.invoice('2')).toMatchObject({
+      status: 'paid',
+      subtotal: 8,
+      taxTotal: 1,
+      items: [{ name: 'Cake' }],
+    });
   });
 
   test("takes the later file's rows", async () => {

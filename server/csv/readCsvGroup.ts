@@ -13,7 +13,12 @@ import { readInvoices } from './sales/readInvoices';
 import { placeName } from './rows/Row';
 import { settleLayouts } from './files/settleLayouts';
 import { settleNotation } from './files/settleNotation';
-import { checkEditedExpenses, checkReusedNumbers, notesOnLacking } from './storedBooks';
+import {
+  checkEditedExpenses,
+  checkReusedNumbers,
+  notesOnLacking,
+  takeTaxFromStoredLines,
+} from './storedBooks';
 
 /** Reads CSV files that are imported together. It may ask questions, so call it outside any transaction. */
 export async function readCsvGroup(
@@ -57,6 +62,7 @@ export async function readCsvGroup(
         checkReusedNumbers(view, invoices.marks);
         checkEditedExpenses(view, expenses, complete);
       }
+      takeTaxFromStoredLines(view, invoices);
       readings.save(view.db, view.tin);
       return [
         ...notesOnLacking(view, 'invoices', invoices.days.range, invoices.marks, complete),

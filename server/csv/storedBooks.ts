@@ -1,11 +1,19 @@
+import { sumExact } from '../../domain/money';
 import type { DayRange } from '../../domain/period';
 import { storedIdsWithin, storedInvoice } from '../books/stored';
+import { unpackItems } from '../database/invoiceLines';
+import { prepared, queries, type Slot } from '../database/statement';
 import type { StoreView } from '../importing/Delivery';
 import { counted, quoted } from '../printable';
 import { dayText } from './days';
 import { type GroupExpenses, isKnownByContent } from './readExpenses';
 import { cellName } from './rows/Row';
+import type { GroupInvoices } from './sales/readInvoices';
 import { clashOf, type SaleMark } from './sales/SaleMark';
+
+const selectItems = prepared((slot: Slot<{ tin: string; id: string }>) =>
+  queries.selectFrom('invoices').select('items').where(slot.equal('tin', 'id')),
+);
 
 const asOption = ({ from, to }: DayRange): string => `--complete ${from}..${to}`;
 
@@ -21,6 +29,16 @@ export function checkReusedNumbers(store: StoreView, marks: Map<string, SaleMark
       const what = `${stored.total < 0n ? 'a credit note' : 'an invoice'} of ${dayText(day)}`;
       return `${cellName(mark, 'number')}: the store has ${quoted(number)} as ${what}, so this one has another ${clash}. If it corrects that one, add --force; if the till reused the number, give it another`;
     });
+  }
+}
+
+/** An invoice that comes without lines keeps the stored ones, so a missing tax is the sum of theirs. */
+export function takeTaxFromStoredLines({ db, tin }: StoreView, { untaxed }: GroupInvoices): void {
+  for (const [invoice, hasSubtotal] of untaxed) {
+    const [stored] = selectItems(db, { tin, id: invoice.id });
+    if (!stored) continue;
+    invoice.taxTotal = sumExact(unpackItems(stored.items).map(({ taxAmount }) => taxAmount));
+    if (!hasSubtotal) invoice.subtotal = invoice.total - invoice.taxTotal;
   }
 }
 

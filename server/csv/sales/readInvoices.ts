@@ -12,6 +12,8 @@ export interface GroupInvoices {
   /** By number, the withdrawn ones too. */
   marks: Map<string, SaleMark>;
   days: DaySpan;
+  /** Those that came with no tax and no lines, each with whether it states its subtotal. */
+  untaxed: Map<InvoiceRecord, boolean>;
 }
 
 /** The invoices of a group's sales files and lines files. */
@@ -20,7 +22,13 @@ export function readInvoices(files: SettledFile[], group: Group): GroupInvoices 
   for (const file of files) if (file.kind === 'sales') reader.readSales(file);
   for (const file of files) if (file.kind === 'lines') reader.readLines(file);
 
-  const invoices: GroupInvoices = { records: [], withdrawn: [], marks: new Map(), days: new DaySpan() };
+  const invoices: GroupInvoices = {
+    records: [],
+    withdrawn: [],
+    marks: new Map(),
+    days: new DaySpan(),
+    untaxed: new Map(),
+  };
   for (const sale of reader.sales.values()) {
     // Its record needs the room.
     reader.sales.delete(sale.number);
@@ -32,7 +40,10 @@ export function readInvoices(files: SettledFile[], group: Group): GroupInvoices 
       invoices.withdrawn.push(sale.number);
     } else {
       const invoice = invoiceOf(sale, sale.date, group);
-      if (invoice) invoices.records.push(invoice);
+      if (!invoice) continue;
+      invoices.records.push(invoice);
+      if (!sale.lines && sale.figures.tax === null)
+        invoices.untaxed.set(invoice, sale.figures.subtotal !== null);
     }
   }
   return invoices;
