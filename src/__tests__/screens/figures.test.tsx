@@ -50,6 +50,15 @@ test("a sum never holds up its rows, stands under no other filter's label, and h
   expect(sums()).toEqual(['3 payments|$450.00']);
 });
 
+test('filters offer only what their own list holds, and tell two people of one name apart', async () => {
+  await start('Payments');
+  await app.tap('Method');
+  expect(screen.getAllByRole('radio').map(app.textOf)).toEqual(['Any method', 'Card', 'Cash']);
+  await app.choose('Cash');
+  await app.pick('Issuer', /sami2/);
+  expect(sums()).toEqual(['1 payment|$100.00']);
+});
+
 test('the arrows step the period, and the pill never calls a past one current', async () => {
   await start();
   expect(screen.getByRole('button', { name: 'Next period' })).toBeDisabled();
