@@ -1,6 +1,6 @@
 // Each folder in fixtures/ holds databases as a release wrote them. They are never written anew:
 // every later release must open them whole.
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { RECORD_MIGRATIONS } from '../database/migrations';
@@ -39,6 +39,24 @@ test.each(FORMATS)(
     }
   },
 );
+
+test("a format 2 database keeps its credit links, suspensions, CSV readings and its folder's place", async () => {
+  const shop = installation();
+  cpSync(join(FIXTURES, 'format-2'), shop.folder, { recursive: true });
+  try {
+    expect(await shop.run(['import', 'exports'])).toEqual({ code: 0, stdout: '', stderr: '' });
+    writeFileSync(join(shop.folder, 'next.csv'), 'Bon;Tag;Summe\n8;04.05.2026;2.500\n');
+    expect((await shop.run(['import', '--store', '5678', 'next.csv'])).stdout).toContain(
+      '1 payment on 2026-05-04: 2,500.00 USD',
+    );
+    const api = clientOf((await shop.serve()).address);
+    expect((await api.signIn('clerk', { tin: '5678' })).body.error).toBe('inactive');
+    const { body } = await api.get(await api.tokenOf('owner', '5678'), '/invoices', { q: 'عبدالله 12345' });
+    expect(body.items).toMatchObject([{ id: 'sale', remaining: 35, hasReturns: true }]);
+  } finally {
+    await shop.close();
+  }
+});
 
 describe('a format 1 database with refunds', () => {
   let shop;
