@@ -68,3 +68,10 @@ describe('with no id', () => {
     expect(await newShop().refuses(files)).toContain('old.csv row 2 is not in new.csv');
   });
 });
+
+test('a dash is no id, so one such expense does not replace another', async () => {
+  const shop = newShop();
+  for (const row of ['-,2026-03-01,900', '-,2026-04-01,950'])
+    await shop.imports(csv('id,date,expense amount', row));
+  expect(await sums(shop)).toEqual({ count: 2, amount: 1850 });
+});

@@ -49,6 +49,21 @@ describe('Loyverse', () => {
     ]);
   });
 
+  test('tells added tax from included where only the lines have Taxes', async () => {
+    const shop = newShop();
+    await shop.imports({ 'receipts.csv': receipts.replace('Taxes', 'Other'), 'items.csv': byItem });
+    expect(await shop.invoice('2-2')).toMatchObject({
+      taxTotal: 3,
+      taxIncluded: true,
+      items: [{ lineTotal: 23 }],
+    });
+    expect(await shop.invoice('2-3')).toMatchObject({
+      subtotal: 40,
+      taxTotal: 6,
+      items: [{ lineTotal: 46 }],
+    });
+  });
+
   test('refuses lines without receipts, and several shops', async () => {
     const shop = newShop();
     expect(await shop.refuses(byItem)).toContain('together with "Receipts"');
@@ -95,6 +110,14 @@ describe('Square', () => {
       taxTotal: 96,
       items: [{ name: 'Desk', unitPrice: 650, discount: 100, lineTotal: 1296 }],
     });
+  });
+
+  test('drops the stored lines of a sale whose every line is now voided', async () => {
+    const voided = items.replace('Desk', 'Desk (Voided)').replace('$0.00,aa', '$0.00,');
+    const shop = newShop();
+    await shop.imports({ 'a.csv': transactions, 'b.csv': items });
+    await shop.imports({ 'a.csv': transactions, 'b.csv': voided });
+    expect((await shop.invoice('aa')).items).toEqual([]);
   });
 
   test('refuses lines without transactions, and several shops', async () => {

@@ -32,6 +32,7 @@ describe("a fault names the file, the spreadsheet's row, the user's column and t
 test.each([
   ['', 'sales.csv is empty'],
   [csv('Bill,Day,Sum due', '1,2026-03-02,5'), /no column for number.*"Bill", "Day", "Sum due".*--column/],
+  [csv('number,item,unit price', '1,Tea,5'), /no column for date.*together with a sales file/],
   [csv('number,date,total', '1,2026-03-02,5'), /"paid=.*"balance=.*--paid-in-full/],
   [csv('number,date,total,Total ,total,paid'), 'more than one column named "total"'],
   [csv('number,date,total,paid', '1,13/04/2026,5,5', '2,04/13/2026,5,5'), /both orders.*row 2.*row 3/],

@@ -61,3 +61,18 @@ test('windows-1252 keeps its euro sign and its apostrophe', async () => {
   await shop.imports(file, { encoding: 'windows-1252' });
   expect(await shop.invoice('1')).toMatchObject({ customerName: 'O’Neil', total: 5 });
 });
+
+test("one header can be the total in a sales file, and the line's total in its lines", async () => {
+  const shop = newShop();
+  const files = (number) => ({
+    'bills.csv': csv('number,date,Amount,paid', `${number},2026-03-02,10,4`),
+    'lines.csv': csv('number,date,What,Amount', `${number},2026-03-02,Tea,3`, `${number},2026-03-02,Cake,7`),
+  });
+  await shop.imports(files(1), { column: ['total=Amount', 'line total=Amount', 'item=What'] });
+  await shop.imports(files(2));
+  for (const number of ['1', '2'])
+    expect(await shop.invoice(number)).toMatchObject({
+      remaining: 6,
+      items: [{ lineTotal: 3 }, { lineTotal: 7 }],
+    });
+});

@@ -217,3 +217,43 @@ describe('--complete', () => {
     expect(await shop.refuses(sales('1,2026-03-02,5,5'), march)).toContain('--force');
   });
 });
+
+test.each(['0', '-', '—', 'N/A', '#N/A', 'NULL', 'None', '\\N'])(
+  'a "credit for" of %s leaves a sale a sale',
+  async (none) => {
+    const shop = newShop();
+    await shop.imports(csv('number,date,total,paid,credit for', `1,2026-03-02,10,4,${none}`));
+    expect(await shop.invoice('1')).toMatchObject({ total: 10, remaining: 6 });
+  },
+);
+
+test.each([
+  [
+    "Rows with another status than their invoice's first row, which decides",
+    csv('number,date,line total,paid,status', '1,2026-03-02,5,,Open', '1,,7,,Void', '1,,1,,'),
+  ],
+  [
+    "Rows that repeat an invoice's number, and add nothing to it",
+    sales('1,2026-03-02,9,4', '1,2026-03-02,9,4'),
+  ],
+  [
+    'Rows with fewer cells than the header, whose last columns were read as blank',
+    csv('number,date,customer,total,paid', '1,2026-03-02,Ali,9,9', '2,2026-03-02,9,4'),
+  ],
+])('the report names: %s', async (note, file) => {
+  expect(await newShop().imports(file)).toContain(`${note}: 1 (sales.csv row 3)`);
+});
+
+test('a summary headed by two of our names is not taken for the header', async () => {
+  const shop = newShop();
+  await shop.imports(csv('Date,Total', '2026-03-02,10', '') + sales('1,2026-03-02,10,4'));
+  expect((await shop.invoice('1')).remaining).toBe(6);
+});
+
+test("another country's dollar is not taken for the store's in silence", async () => {
+  expect(await newShop().imports(sales('1,2026-03-02,US$5,$5'))).not.toContain('marked');
+  expect(await newShop({ currency: 'AUD' }).imports(sales('1,2026-03-02,A$5,AU$5'))).not.toContain('marked');
+  expect(await newShop({ currency: 'BRL' }).imports(sales('1,2026-03-02,R$5,0'))).not.toContain('marked');
+  expect(await newShop().imports(sales('1,2026-03-02,CA$5,0'))).toContain('marked "CA$", read as USD');
+  expect(await newShop().refuses(sales('1,2026-03-02,$5,CA$5'))).toContain("another currency's sign");
+});

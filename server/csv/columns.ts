@@ -68,9 +68,12 @@ export const AMOUNT_COLUMNS: ColumnName[] = [
   ...LINE_COLUMNS.filter((name) => name !== 'item'),
 ];
 
+/** Without one of these, a file has no lines. */
+export const PRICE_COLUMNS: ColumnName[] = ['unit price', 'line total'];
+
 /** A file needs one column of each list. */
 export const REQUIRED: Record<FileKind, ColumnName[][]> = {
-  sales: [['number'], ['date'], ['total', 'unit price', 'line total']],
-  lines: [['number'], ['unit price', 'line total']],
+  sales: [['number'], ['date'], ['total', ...PRICE_COLUMNS]],
+  lines: [['number'], PRICE_COLUMNS],
   expenses: [['date'], ['expense amount']],
 };

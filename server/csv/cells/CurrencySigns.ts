@@ -16,7 +16,7 @@ const LOCAL_SIGNS: Record<string, string[]> = {
   TRY: ['tl'],
 };
 
-const SYMBOL = /^[a-z]{0,2}(\p{Sc})$/iu;
+const SYMBOL = /^([a-z]{0,2})(\p{Sc})$/iu;
 const ARABIC_SIGN = /^(?:[ء-ي]\.[ء-ي]\.?|ريال|ریال|درهم|دينار|جنيه|لير[ةه]|دولار)$/;
 
 const signKey = (sign: string): string => sign.replaceAll('.', '').toLowerCase();
@@ -44,6 +44,10 @@ export class CurrencySigns {
   read(word: string): string | null {
     if (word === '' || word.toUpperCase() === this.code) return '';
     if (ARABIC_SIGN.test(word)) return word.replace(/\.$/, '');
-    return SYMBOL.exec(word)?.[1] ?? (this.isOwn(word) ? signKey(word) : null);
+    if (this.isOwn(word)) return signKey(word);
+    const [, country = '', symbol] = SYMBOL.exec(word.toUpperCase()) ?? [];
+    if (!symbol) return null;
+    // US$ is a US store's $, but CA$ is not.
+    return this.code.startsWith(country) ? symbol : country + symbol;
   }
 }

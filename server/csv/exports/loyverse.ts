@@ -38,7 +38,8 @@ export const loyverse: ExportDescription = {
   figures(written) {
     if (written.total === null) return written;
     const total = written.total - (written.tip ?? 0n);
-    const tax = written.tax ?? 0n;
+    const { tax } = written;
+    if (tax === null) return { ...written, total };
     // Added tax is what the total has beyond Net sales, give or take cash rounding. Included tax is inside both.
     const beyond = written.subtotal === null ? tax : total - written.subtotal;
     const isTaxAdded = magnitude(beyond - tax) < magnitude(beyond);

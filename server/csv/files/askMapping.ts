@@ -53,9 +53,9 @@ const MEANINGS: Partial<Record<ColumnName, string>> = {
 
 /** The columns that the reading has not mapped yet, each with a value from the file. */
 function freeColumns({ header, samples, reading }: CsvFile): { value: string; label: string }[] {
-  const taken = new Set(Object.values(reading.columns));
+  const taken = new Set(Object.values(reading.columns).flatMap((theirs) => header.find(theirs)));
   return header.names.flatMap((name, column) => {
-    if (!name || taken.has(name)) return [];
+    if (!name || taken.has(column)) return [];
     const sample = samples.map((cells) => cells[column]?.trim()).find(Boolean);
     return { value: name, label: sample ? `${quoted(name)}, such as ${quoted(sample)}` : quoted(name) };
   });
@@ -63,7 +63,8 @@ function freeColumns({ header, samples, reading }: CsvFile): { value: string; la
 
 async function askColumn(file: CsvFile, name: ColumnName, isRequired: boolean): Promise<void> {
   const [byName = -1] = locateColumns(file).get(name) ?? [];
-  delete file.reading.columns[name];
+  // What --column said stands, unless it leaves the file without a column that it needs.
+  if (name in file.reading.columns && (byName >= 0 || !isRequired)) return;
   const free = freeColumns(file);
   if (free.length === 0) return;
   const header = await ask(({ select }) =>

@@ -24,14 +24,25 @@ export function parseColumnOption(option: string): ColumnOption {
 /** Adds the options to the reading of each file that has their header, in place of what it said of that header. */
 export function applyColumnOptions(files: CsvFile[], options: ColumnOption[]): void {
   checkOptions(files, options);
-  for (const { header, reading } of files) {
-    const fitting = options.filter((option) => !option.header || header.has(option.header));
+  for (const file of files) {
+    const { reading } = file;
+    const fitting = optionsFitting(file, options);
     const claimed = new Set(fitting.map((option) => nameKey(option.header)).filter(Boolean));
     reading.columns = Object.fromEntries([
       ...Object.entries(reading.columns).filter(([, theirs]) => !claimed.has(nameKey(theirs))),
       ...fitting.map((option) => [option.name, option.header] as const),
     ]);
   }
+}
+
+/** A sales file and its lines often both say "Amount". Given as both totals, it is the line's where there are items. */
+function optionsFitting({ header, reading }: CsvFile, options: ColumnOption[]): ColumnOption[] {
+  const fitting = options.filter((option) => !option.header || header.has(option.header));
+  const headerFor = (name: ColumnName): string =>
+    fitting.findLast((option) => option.name === name)?.header ?? '';
+  if (!headerFor('total') || nameKey(headerFor('total')) !== nameKey(headerFor('line total'))) return fitting;
+  const hasItems = header.has(headerFor('item') || (reading.columns.item ?? 'item'));
+  return fitting.filter(({ name }) => name !== (hasItems ? 'total' : 'line total'));
 }
 
 function checkOptions(files: CsvFile[], options: ColumnOption[]): void {

@@ -25,8 +25,9 @@ function likeness(header: Header, expected: string[], isRemembered: (header: Hea
   if (filled.length < 2) return 0;
   const matches = expected.filter((name) => header.has(name)).length;
   const names = filled.filter((name) => name.length <= MAX_NAME_LENGTH && NAME.test(name)).length;
-  if (isRemembered(header) || recognise(header) || (matches >= 2 && names > filled.length / 2))
-    return Infinity;
+  if (isRemembered(header) || recognise(header)) return Infinity;
+  // Two of our names, such as Date and Total, may also head a summary above the real header.
+  if (matches >= 2 && names > filled.length / 2) return matches > 2 ? Infinity : Number.MAX_VALUE;
   return names >= 2 ? names * (names / filled.length) : 0;
 }
 

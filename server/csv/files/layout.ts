@@ -5,6 +5,7 @@ import {
   type FileKind,
   LINE_COLUMNS,
   type Mapping,
+  PRICE_COLUMNS,
   REQUIRED,
 } from '../columns';
 import type { ExportDescription } from '../exports/ExportDescription';
@@ -50,7 +51,7 @@ function ownKind(file: CsvFile): FileKind | null {
 /** Our columns that the file has, and that mean nothing without, or beside, another. */
 function idleColumns(has: (name: ColumnName) => boolean, isKnownExport: boolean): Set<string> {
   return new Set<ColumnName>([
-    ...(has('unit price') || has('line total') ? [] : LINE_COLUMNS),
+    ...(PRICE_COLUMNS.some(has) ? [] : LINE_COLUMNS),
     ...(has('paid') ? (['balance'] as const) : isKnownExport ? [] : (['change', 'tip'] as const)),
   ]);
 }

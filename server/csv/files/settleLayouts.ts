@@ -1,10 +1,18 @@
 import { Faults } from '../../importing/Faults';
 import { quoted } from '../../printable';
 import { onTerminal } from '../../terminal';
+import type { FileKind } from '../columns';
 import { listOfNames } from './Header';
 import { lacksWhatWasPaid, type LaidOutFile, layOut, missingColumns } from './layout';
 import type { CsvFile } from './openFiles';
 import { askMapping, askWhatWasPaid } from './askMapping';
+
+const IF_ANOTHER_KIND: Record<FileKind, string> = {
+  sales:
+    "If it holds expenses, name its date and expense amount instead; if only invoices' lines, import it together with a sales file that has their total",
+  lines: 'If it holds sales or expenses, name its total or its expense amount instead',
+  expenses: '',
+};
 
 /** Settles what each file holds and in which columns, asking on a terminal what the headers leave open. */
 export async function settleLayouts(files: CsvFile[], paidInFull: boolean): Promise<LaidOutFile[]> {
@@ -45,10 +53,8 @@ function* problemsOf(file: LaidOutFile, group: LaidOutFile[]): Generator<string>
   const { header, kind, description } = file;
   const missing = missingColumns(file);
   if (missing.length > 0) {
-    const lacks = missing.map((names) => names.join(' or ')).join(', and none for ');
-    const ifExpenses =
-      kind === 'expenses' ? '' : ' (a file of expenses needs date and expense amount instead)';
-    yield `has no column for ${lacks}${ifExpenses}. Row ${file.headerRow} has ${listOfNames(header.names.filter(Boolean))}; say which is which, as in --column "${missing[0]?.[0]}=THEIR HEADER"`;
+    const lacks = missing.map((names) => names.join(' or ')).join(', nor for ');
+    yield `has no column for ${lacks}. Row ${file.headerRow} has ${listOfNames(header.names.filter(Boolean))}; say which is which, as in --column "${missing[0]?.[0]}=THEIR HEADER". ${IF_ANOTHER_KIND[kind]}`.trim();
   }
   if (lacksWhatWasPaid(file))
     yield 'does not say what was paid. Name its column with --column "paid=THEIR HEADER" or --column "balance=THEIR HEADER", or add --paid-in-full if these are till receipts';

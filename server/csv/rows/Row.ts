@@ -28,6 +28,9 @@ export const headerOf = ({ header, columns }: SettledFile, name: string): string
 /** 1001 as a spreadsheet's number format writes it: 1,001 or 1001.00. */
 const FORMATTED_NUMBER = /^(\d+|[1-9]\d{0,2}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
 
+/** What programs write for "none". As a number it would turn a sale into a credit note, or replace an expense. */
+const PLACEHOLDER = /^(?:[-–—]+|#?n\/a|null|none|\\N)$/i;
+
 const TWO_AMOUNTS = 'can be read in two ways; add --decimal point or --decimal comma';
 const TWO_DATES = 'can be read in two ways; add --dates day-first or --dates month-first';
 
@@ -70,6 +73,7 @@ export class Row implements Place {
   /** An invoice's number or an expense's id, which must be the same however the file was saved. */
   id(name: ColumnName): string {
     const text = this.label(name);
+    if (PLACEHOLDER.test(text)) return '';
     if (/^[\w-]*$/.test(text)) return text;
     if (/^\d(?:[.,]\d+)?E\+\d+$/i.test(text))
       this.refuse(

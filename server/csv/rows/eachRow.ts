@@ -49,6 +49,8 @@ export function eachRow(file: SettledFile, group: Group, visit: (row: Row) => vo
       return tally.add('Rows that repeat the header, left out', place);
     group.countRow(file.name);
     if (!widths.fit(cells, number, ended)) return;
+    if (cells.length < file.header.names.length)
+      tally.add('Rows with fewer cells than the header, whose last columns were read as blank', place);
     if (file.description) shops.add(row.text(file.description.shopColumn));
     visit(row);
   });

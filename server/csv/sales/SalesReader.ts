@@ -1,5 +1,6 @@
 import { Vocabulary } from '../../importing/Vocabulary';
 import { quoted } from '../../printable';
+import { PRICE_COLUMNS } from '../columns';
 import { dayText } from '../days';
 import { eachRow } from '../rows/eachRow';
 import type { Group } from '../Group';
@@ -50,7 +51,7 @@ export class SalesReader {
   constructor(private readonly group: Group) {}
 
   readSales(file: SettledFile): void {
-    const hasLines = file.columns.has('unit price') || file.columns.has('line total');
+    const hasLines = PRICE_COLUMNS.some((name) => file.columns.has(name));
     const repeated = REPEATED.filter(([name]) => file.columns.has(name));
     const replaced: [earlier: Sale, later: Sale][] = [];
     eachRow(file, this.group, (row) => {
@@ -61,8 +62,12 @@ export class SalesReader {
       const sale = known?.file === file ? known : this.saleOf(row, number);
       if (sale === known) this.checkLaterRow(row, sale, repeated);
       else this.sales.set(number, sale);
+      if (sale === known && !hasLines)
+        this.group.tally.add("Rows that repeat an invoice's number, and add nothing to it", () =>
+          placeName(row),
+        );
       if (known && sale !== known) replaced.push([known, sale]);
-      if (hasLines && sale.meaning !== 'withdrawn') addLine(row, sale, (sale.lines ??= []));
+      if (hasLines) addLine(row, sale);
     });
     for (const [earlier, later] of replaced) {
       this.checkReplacement(earlier, later);
@@ -74,18 +79,21 @@ export class SalesReader {
   readLines(file: SettledFile): void {
     const begun = new Set<Sale>();
     eachRow(file, this.group, (row) => {
+      const sale = this.sales.get(row.id('number'));
+      // A voided line too shows that this file gives the sale's lines, in place of any earlier ones.
+      if (sale && !begun.has(sale)) {
+        begun.add(sale);
+        sale.lines = [];
+      }
       if (file.description?.isVoided?.(row.text('item')))
         return this.group.tally.add('Voided lines, left out');
-      const sale = this.sales.get(numberOf(row));
+      if (!sale && !numberOf(row)) return;
       if (!sale)
         return row.fault(
           'number',
           'is in no sales file of this import; add the sales file that holds it, or export both for the same days',
         );
-      if (sale.meaning === 'withdrawn') return;
-      if (!begun.has(sale) || !sale.lines) sale.lines = [];
-      begun.add(sale);
-      addLine(row, sale, sale.lines);
+      addLine(row, sale);
     });
   }
 
@@ -118,7 +126,7 @@ export class SalesReader {
 
   private checkLaterRow(row: Row, sale: Sale, repeated: (typeof REPEATED)[number][]): void {
     const date = row.dateAndTime();
-    const type = row.label('type');
+    const [status, type] = [row.label('status'), row.label('type')];
     const figures = repeated.length > 0 ? figuresOf(row) : sale.figures;
     if (sale.isFaulty) return;
     const first = (): string => `number ${quoted(sale.number)} has in row ${sale.row}`;
@@ -126,6 +134,10 @@ export class SalesReader {
       row.fault('date', 'is another day', (problem) => `${problem} than ${first()}; ${REUSED}`);
     if (type && type !== sale.type && this.words.ofInvoice(sale.status, type) !== sale.meaning)
       row.fault('type', 'is another type', (problem) => `${problem} than ${first()}; ${REUSED}`);
+    if (status && status !== sale.status)
+      this.group.tally.add("Rows with another status than their invoice's first row, which decides", () =>
+        placeName(row),
+      );
     for (const [name, ofLine] of repeated) {
       if (figures[name] === null || figures[name] === (sale.figures[name] ?? 0n)) continue;
       row.fault(name, `is another ${name}`, (problem) => {

@@ -50,7 +50,9 @@ function itemOf(line: WrittenLine): StoredItem {
 const priceColumn = ({ file }: Row): string => (file.columns.has('line total') ? 'line total' : 'unit price');
 
 /** Adds the row's line, if it has one, to the sale's. */
-export function addLine(row: Row, sale: Sale, lines: StoredItem[]): void {
+export function addLine(row: Row, sale: Sale): void {
+  if (sale.meaning === 'withdrawn') return;
+  const lines = (sale.lines ??= []);
   const written = writtenLine(row);
   const line = row.file.description?.line(written, sale.figures) ?? written;
   if (line.unitPrice === null && line.lineTotal === null) {
