@@ -139,6 +139,16 @@ describe('a group', () => {
     });
   });
 
+  test('without lines counts the invoices whose stored lines no longer add up', async () => {
+    const shop = newShop();
+    await shop.imports({ 'sales.csv': head, 'lines.csv': lines('1,Tea,30', '2,Cake,9') });
+    const corrected = csv('number,date,tax,total,paid', '1,2026-03-02,0,30,30', '2,2026-03-03,1,12,0');
+    expect(await shop.imports(corrected)).toContain(
+      'kept from before, do not add up to their total: 1 ("2")',
+    );
+    expect(await shop.invoice('2')).toMatchObject({ subtotal: 11, taxTotal: 1 });
+  });
+
   test("takes the later file's rows", async () => {
     const shop = newShop();
     await shop.imports({

@@ -13,12 +13,7 @@ import { readInvoices } from './sales/readInvoices';
 import { placeName } from './rows/Row';
 import { settleLayouts } from './files/settleLayouts';
 import { settleNotation } from './files/settleNotation';
-import {
-  checkEditedExpenses,
-  checkReusedNumbers,
-  notesOnLacking,
-  takeTaxFromStoredLines,
-} from './storedBooks';
+import { checkEditedExpenses, checkReusedNumbers, joinStoredLines, notesOnLacking } from './storedBooks';
 
 /** Reads CSV files that are imported together. It may ask questions, so call it outside any transaction. */
 export async function readCsvGroup(
@@ -62,9 +57,10 @@ export async function readCsvGroup(
         checkReusedNumbers(view, invoices.marks);
         checkEditedExpenses(view, expenses, complete);
       }
-      takeTaxFromStoredLines(view, invoices);
+      const notesOnLines = joinStoredLines(view, invoices);
       readings.save(view.db, view.tin);
       return [
+        ...notesOnLines,
         ...notesOnLacking(view, 'invoices', invoices.days.range, invoices.marks, complete),
         ...notesOnLacking(view, 'expenses', expenses.days.range, expenses.rows, complete),
       ];

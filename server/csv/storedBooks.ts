@@ -1,4 +1,3 @@
-import { sumExact } from '../../domain/money';
 import type { DayRange } from '../../domain/period';
 import { storedIdsWithin, storedInvoice } from '../books/stored';
 import { unpackItems } from '../database/invoiceLines';
@@ -8,8 +7,10 @@ import { counted, quoted } from '../printable';
 import { dayText } from './days';
 import { type GroupExpenses, isKnownByContent } from './readExpenses';
 import { cellName } from './rows/Row';
+import { addsUp, sumOfLines } from './sales/lines';
 import type { GroupInvoices } from './sales/readInvoices';
 import { clashOf, type SaleMark } from './sales/SaleMark';
+import { Tally } from './Tally';
 
 const selectItems = prepared((slot: Slot<{ tin: string; id: string }>) =>
   queries.selectFrom('invoices').select('items').where(slot.equal('tin', 'id')),
@@ -32,14 +33,24 @@ export function checkReusedNumbers(store: StoreView, marks: Map<string, SaleMark
   }
 }
 
-/** An invoice that comes without lines keeps the stored ones, so a missing tax is the sum of theirs. */
-export function takeTaxFromStoredLines({ db, tin }: StoreView, { untaxed }: GroupInvoices): void {
-  for (const [invoice, hasSubtotal] of untaxed) {
+/** An invoice that comes without lines keeps the stored ones, so a missing tax is the sum of theirs. Gives notes. */
+export function joinStoredLines({ db, tin }: StoreView, { records, untaxed }: GroupInvoices): string[] {
+  const tally = new Tally();
+  for (const invoice of records) {
+    if (invoice.items) continue;
     const [stored] = selectItems(db, { tin, id: invoice.id });
-    if (!stored) continue;
-    invoice.taxTotal = sumExact(unpackItems(stored.items).map(({ taxAmount }) => taxAmount));
-    if (!hasSubtotal) invoice.subtotal = invoice.total - invoice.taxTotal;
+    const lines = stored ? unpackItems(stored.items) : null;
+    const linesTotal = sumOfLines(lines, 'lineTotal');
+    if (linesTotal === null) continue;
+    if (!addsUp(linesTotal, invoice.total))
+      tally.add('Invoices whose lines, kept from before, do not add up to their total', () =>
+        quoted(invoice.number),
+      );
+    if (!untaxed.has(invoice)) continue;
+    invoice.taxTotal = sumOfLines(lines, 'taxAmount') ?? 0n;
+    if (!untaxed.get(invoice)) invoice.subtotal = invoice.total - invoice.taxTotal;
   }
+  return tally.notes();
 }
 
 /** What the store has in `days` that the files lack, and that `--complete` will not remove. */

@@ -1,10 +1,11 @@
-import { AMOUNT_LIMIT, type Exact, magnitude, toHundredths } from '../../../domain/money';
+import { AMOUNT_LIMIT, magnitude } from '../../../domain/money';
 import { asCreditNote } from '../../importing/asCreditNote';
 import type { InvoiceRecord } from '../../importing/Delivery';
 import type { WrittenDate } from '../../importing/writtenDate';
 import { quoted } from '../../printable';
 import type { Group } from '../Group';
 import { cellName } from '../rows/Row';
+import { addsUp, sumOfLines } from './lines';
 import type { Sale } from './Sale';
 import type { SaleMark } from './SaleMark';
 import { tendersOf } from './tendersOf';
@@ -12,14 +13,9 @@ import { tendersOf } from './tendersOf';
 const isCreditNote = ({ meaning, creditFor }: Sale): boolean =>
   meaning === 'credit note' || creditFor !== null;
 
-/** Null for a sale with no lines. */
-function sumOfLines({ lines }: Sale, amount: 'lineTotal' | 'taxAmount'): Exact | null {
-  return lines?.length ? lines.reduce((sum, line) => sum + line[amount], 0n) : null;
-}
-
 function signOf(sale: Sale): number {
   if (sale.meaning === 'withdrawn') return 0;
-  const sign = Math.sign(Number(sale.figures.total ?? sumOfLines(sale, 'lineTotal') ?? 0n));
+  const sign = Math.sign(Number(sale.figures.total ?? sumOfLines(sale.lines, 'lineTotal') ?? 0n));
   return isCreditNote(sale) ? -Math.abs(sign) : sign;
 }
 
@@ -35,11 +31,11 @@ export function invoiceOf(sale: Sale, date: WrittenDate, { faults, tally }: Grou
     return null;
   }
 
-  const linesTotal = sumOfLines(sale, 'lineTotal');
+  const linesTotal = sumOfLines(sale.lines, 'lineTotal');
   const total = figures.total ?? linesTotal;
   if (total === null)
     return refuse('total', 'has no total, and no lines to add up; give it one or the other');
-  const taxTotal = figures.tax ?? sumOfLines(sale, 'taxAmount') ?? 0n;
+  const taxTotal = figures.tax ?? sumOfLines(sale.lines, 'taxAmount') ?? 0n;
   const subtotal = figures.subtotal ?? total - taxTotal;
   const written: InvoiceRecord = {
     id: number,
@@ -75,7 +71,7 @@ export function invoiceOf(sale: Sale, date: WrittenDate, { faults, tally }: Grou
     const id = `csv:${number}:${at + 1}`;
     return { id, date: sale.paidDate ?? date, amount, method, issuerId: cashier, issuerName: cashier };
   });
-  if (linesTotal !== null && toHundredths(linesTotal) !== toHundredths(total))
+  if (linesTotal !== null && !addsUp(linesTotal, total))
     tally.add('Invoices whose lines do not add up to their total', () => quoted(number));
   return invoice;
 }

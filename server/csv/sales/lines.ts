@@ -1,4 +1,12 @@
-import { AMOUNT_LIMIT, divideExact, type Exact, magnitude, multiplyExact, ONE } from '../../../domain/money';
+import {
+  AMOUNT_LIMIT,
+  divideExact,
+  type Exact,
+  magnitude,
+  multiplyExact,
+  ONE,
+  toHundredths,
+} from '../../../domain/money';
 import type { StoredItem } from '../../database/invoiceLines';
 import { MAX_LINES } from '../../importing/Delivery';
 import { counted } from '../../printable';
@@ -71,3 +79,11 @@ export function addLine(row: Row, sale: Sale): void {
   }
   sale.isFaulty ||= row.isFaulty;
 }
+
+/** Null where there are no lines. */
+export function sumOfLines(lines: StoredItem[] | null, amount: 'lineTotal' | 'taxAmount'): Exact | null {
+  return lines?.length ? lines.reduce((sum, line) => sum + line[amount], 0n) : null;
+}
+
+export const addsUp = (linesTotal: Exact, total: Exact): boolean =>
+  toHundredths(linesTotal) === toHundredths(total);

@@ -12,7 +12,7 @@ export interface GroupInvoices {
   /** By number, the withdrawn ones too. */
   marks: Map<string, SaleMark>;
   days: DaySpan;
-  /** Those that came with no tax and no lines, each with whether it states its subtotal. */
+  /** Those that came with no lines and no tax, each with whether it states its subtotal. */
   untaxed: Map<InvoiceRecord, boolean>;
 }
 
