@@ -18,6 +18,8 @@ const APP_SETTINGS = [
   'package-lock.json',
   'scripts/build.mjs',
 ];
+/** Loading their hundreds of small files took half of a command's start-up. */
+const BUILT_IN = ['kysely', 'zod', 'fastify-type-provider-zod', 'date-fns', '@date-fns/tz'];
 const STAMP = 'dist/web.sha256';
 
 /** @type {(path: string) => string[]} */
@@ -36,6 +38,7 @@ function appFingerprint() {
   return hash.digest('hex');
 }
 
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 rmSync('dist/server', { recursive: true, force: true });
 await esbuild.build({
   entryPoints: ['server/main.ts'],
@@ -46,7 +49,9 @@ await esbuild.build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  packages: 'external',
+  external: Object.keys(dependencies).filter((name) => !BUILT_IN.includes(name)),
+  // One of them brings in CommonJS code, which loads Node's own modules by `require`.
+  banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
 });
 
 const fingerprint = appFingerprint();

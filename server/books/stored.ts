@@ -1,5 +1,6 @@
 import type { Exact } from '../../domain/money';
 import type { DayRange } from '../../domain/period';
+import { type StoredItem, unpackItems } from '../database/invoiceLines';
 import { prepared, queries, rowsOf, type Slot } from '../database/statement';
 import type { List } from '../importing/Delivery';
 import type { Books } from './Books';
@@ -11,6 +12,10 @@ type Store = Pick<Books, 'db' | 'tin' | 'clock'>;
 
 const selectInvoice = prepared((slot: Slot<RecordKey>) =>
   queries.selectFrom('invoices').select(['at', 'total']).where(slot.equal('tin', 'id')),
+);
+
+const selectItems = prepared((slot: Slot<RecordKey>) =>
+  queries.selectFrom('invoices').select('items').where(slot.equal('tin', 'id')),
 );
 
 const idIn = (list: List) =>
@@ -25,6 +30,10 @@ export function isStored({ db, tin }: Store, list: List, id: string): boolean {
 export function storedInvoice({ db, tin }: Store, id: string): { at: number; total: Exact } | undefined {
   const [row] = selectInvoice(db, { tin, id });
   return row && { at: Number(row.at), total: row.total };
+}
+
+export function storedItems({ db, tin }: Store, id: string): StoredItem[] {
+  return selectItems(db, { tin, id }).flatMap(({ items }) => unpackItems(items));
 }
 
 /** With no days, of all dates. */

@@ -1,7 +1,5 @@
 import type { DayRange } from '../../domain/period';
-import { storedIdsWithin, storedInvoice } from '../books/stored';
-import { unpackItems } from '../database/invoiceLines';
-import { prepared, queries, type Slot } from '../database/statement';
+import { storedIdsWithin, storedInvoice, storedItems } from '../books/stored';
 import type { StoreView } from '../importing/Delivery';
 import { counted, quoted } from '../printable';
 import { dayText } from './days';
@@ -11,10 +9,6 @@ import { addsUp, sumOfLines } from './sales/lines';
 import type { GroupInvoices } from './sales/readInvoices';
 import { clashOf, type SaleMark } from './sales/SaleMark';
 import { Tally } from './Tally';
-
-const selectItems = prepared((slot: Slot<{ tin: string; id: string }>) =>
-  queries.selectFrom('invoices').select('items').where(slot.equal('tin', 'id')),
-);
 
 const asOption = ({ from, to }: DayRange): string => `--complete ${from}..${to}`;
 
@@ -34,12 +28,11 @@ export function checkReusedNumbers(store: StoreView, marks: Map<string, SaleMark
 }
 
 /** An invoice that comes without lines keeps the stored ones, so a missing tax is the sum of theirs. Gives notes. */
-export function joinStoredLines({ db, tin }: StoreView, { records, untaxed }: GroupInvoices): string[] {
+export function joinStoredLines(store: StoreView, { records, untaxed }: GroupInvoices): string[] {
   const tally = new Tally();
   for (const invoice of records) {
     if (invoice.items) continue;
-    const [stored] = selectItems(db, { tin, id: invoice.id });
-    const lines = stored ? unpackItems(stored.items) : null;
+    const lines = storedItems(store, invoice.id);
     const linesTotal = sumOfLines(lines, 'lineTotal');
     if (linesTotal === null) continue;
     if (!addsUp(linesTotal, invoice.total))
