@@ -77,7 +77,7 @@ export function carryOver(db: Database): void {
   const size = Number(db.prepare('select count(*) from format_1_invoices').pluck().get());
   if (size >= WORTH_A_WORD) {
     console.error(
-      `Upgrading the database: ${counted(size, 'invoice')}, at about 10,000 a second. Stopping it loses nothing.`,
+      `Upgrading the database: ${counted(size, 'invoice')}, at some 5,000 a second. Stopping it loses nothing.`,
     );
   }
   for (const { tin, zone } of db
