@@ -1,4 +1,4 @@
-// Each is far above what a shop's exports hold, and they are there to keep a wrong file under 1 GB of memory.
+// Each is far above what a shop's exports hold, and they are there to stop a wrong file before it fills the memory.
 
 /** Of one file: what a spreadsheet holds. */
 export const MAX_ROWS = 1_048_576;
