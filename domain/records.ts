@@ -29,7 +29,7 @@ const cashMovementSchema = z.object({
 /** What a payment and an expense have in common. */
 export type CashMovement = z.infer<typeof cashMovementSchema>;
 
-export const paymentSchema = cashMovementSchema.extend({ invoiceId: z.string(), invoiceNumber: z.string() });
+const paymentSchema = cashMovementSchema.extend({ invoiceId: z.string(), invoiceNumber: z.string() });
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const expenseSchema = cashMovementSchema.extend({
@@ -40,7 +40,7 @@ export const expenseSchema = cashMovementSchema.extend({
 });
 export type Expense = z.infer<typeof expenseSchema>;
 
-export const invoiceSummarySchema = z.object({
+const invoiceSummarySchema = z.object({
   id: z.string(),
   number: z.string(),
   date: dateSchema,
